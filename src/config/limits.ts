@@ -1,0 +1,17 @@
+export const LIMITS = {
+  minDistanceM: 1,
+  maxDistanceM: 50_000,
+  maxSlopeDeg: 89,
+  typedChars: 2_000,
+  subjectChars: 120,
+  behaviourChars: 500,
+  notesChars: 5_000,
+  maxCount: 9_999,
+  futureMinutes: 5,
+  fixAgeS: 60,
+  fixAccuracyM: 50,
+  mediaItems: 30,
+  videoMinutes: 5,
+  audioMinutes: 30,
+  freeMegabytes: 100,
+} as const;

@@ -1,0 +1,74 @@
+import { openDatabaseAsync, type SQLiteBindValue, type SQLiteDatabase } from 'expo-sqlite';
+import pLimit from 'p-limit';
+
+import { MIGRATIONS } from './migrations';
+
+export type Db = SQLiteDatabase;
+
+const DATABASE_FILE = 'observations.db';
+
+// Statements on one connection join whichever transaction is open, so all work takes turns.
+const queue = pLimit(1);
+let connection: Db | null = null;
+
+/** Not the library's helper: a full disk rolls back by itself, and its ROLLBACK then hides the cause. */
+async function transact<T>(db: Db, work: (db: Db) => Promise<T>): Promise<T> {
+  await db.execAsync('BEGIN IMMEDIATE');
+  try {
+    const result = await work(db);
+    await db.execAsync('COMMIT');
+    return result;
+  } catch (error) {
+    await db.execAsync('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+async function prepare(db: Db) {
+  const version =
+    (await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
+  if (version > MIGRATIONS.length) {
+    throw new Error('They were saved by a newer version of this app. Update the app to open them.');
+  }
+  await db.execAsync(
+    `PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;
+     PRAGMA temp_store = MEMORY; PRAGMA cache_size = -32000`,
+  );
+  for (const [index, sql] of MIGRATIONS.entries()) {
+    if (index >= version)
+      await transact(db, () => db.execAsync(`${sql} PRAGMA user_version = ${index + 1}`));
+  }
+}
+
+async function connect(): Promise<Db> {
+  const db = await openDatabaseAsync(DATABASE_FILE);
+  try {
+    await prepare(db);
+    return db;
+  } catch (error) {
+    await db.closeAsync();
+    throw error;
+  }
+}
+
+export const withDb = <T>(work: (db: Db) => Promise<T>): Promise<T> =>
+  queue(async () => work((connection ??= await connect())));
+
+export const inTransaction = <T>(work: (db: Db) => Promise<T>) =>
+  withDb((db) => transact(db, work));
+
+export const selectAll = <Row>(sql: string, params: SQLiteBindValue[] = []) =>
+  withDb((db) => db.getAllAsync<Row>(sql, params));
+
+/** Inserts the row, or updates the one with its id. Column names come from the code, never from users. */
+export function upsert(db: Db, table: string, row: Record<string, SQLiteBindValue>) {
+  const columns = Object.keys(row);
+  return db.runAsync(
+    `INSERT INTO ${table} (${columns.join()}) VALUES (${columns.map(() => '?').join()})
+     ON CONFLICT (id) DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join()}`,
+    Object.values(row),
+  );
+}
+
+/** Follows a column, and takes a list of any length as one JSON parameter. */
+export const IN_LIST = 'IN (SELECT value FROM json_each(?))';

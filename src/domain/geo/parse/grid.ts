@@ -1,0 +1,56 @@
+import type { ParsedPosition } from '../geo.types';
+import { fromLv95, isInLv95Area } from '../lv95';
+import type { Cut } from './cuts';
+
+const METRES = /^([ENOXY])? ?((?:\d[' .,]?)?\d{2,3}[' .,]?\d{3})(?:[.,](\d+))? ?m? ?([ENOXY])?$/;
+
+function readMetres(text: string) {
+  const [match, before, whole = '', decimals = '', after] = METRES.exec(text) ?? [];
+  if (!match || (before && after)) return null;
+  return {
+    value: Number(`${whole.replace(/\D/g, '')}.${decimals}`),
+    decimals: decimals.length,
+    label: before ?? after,
+  };
+}
+
+function readPair({ left, right }: Cut): ParsedPosition | null {
+  const first = readMetres(left);
+  const second = readMetres(right);
+  if (!first || !second) return null;
+  // In both Swiss grids every easting is larger than every northing, so the order is free.
+  const [east, north] = first.value > second.value ? [first, second] : [second, first];
+  // Smaller pairs are degrees with three decimals.
+  if (east.value < 400_000 && north.value < 1_000_000) return null;
+
+  const isLv03 = east.value < 1_000_000;
+  if (isLv03 !== north.value < 1_000_000) {
+    return { error: 'A digit is missing: LV95 has seven digits in both numbers.' };
+  }
+  const point = isLv03
+    ? { e: east.value + 2_000_000, n: north.value + 1_000_000 }
+    : { e: east.value, n: north.value };
+  if (!isInLv95Area(point))
+    return { error: 'These numbers lie outside the LV95 area. Check each digit.' };
+  if (east.label === 'N' || north.label === 'E') {
+    return { error: 'E and N are swapped: the easting is the larger number.' };
+  }
+  return {
+    value: fromLv95(point),
+    system: isLv03 ? 'lv03' : 'lv95',
+    precisionM: isLv03 ? 2 : 0.5 / 10 ** Math.max(east.decimals, north.decimals),
+  };
+}
+
+/** LV95 or LV03; null if the numbers are not of a grid's size. */
+export function readGrid(whole: string, cuts: Cut[]): ParsedPosition | null {
+  const readings = cuts.map(readPair).filter((reading) => reading !== null);
+  const best = readings.find((reading) => 'value' in reading) ?? readings[0];
+  if (best) return best;
+  if (!/(^|[^\d.,])(\d{5}|\d+'\d{3})/.test(whole)) return null;
+  return {
+    error: readMetres(whole)
+      ? 'This is one number only. A position needs an easting and a northing.'
+      : 'LV95 is two numbers of seven digits each, such as 2600000 1200000. A digit is missing or extra.',
+  };
+}

@@ -1,0 +1,19 @@
+import type { LatLon } from '../geo';
+
+export type MapMarker = {
+  id: string;
+  at: LatLon;
+  kind: 'target' | 'observer' | 'cluster' | 'me';
+  /** Read by screen readers. */
+  name: string;
+  count?: number;
+};
+export type MapLine = { id: string; points: LatLon[]; kind: 'measure' | 'ray' };
+export type MapArea = { id: string; points: LatLon[] };
+export type MapShapes = { markers: MapMarker[]; lines?: MapLine[]; areas?: MapArea[] };
+
+export type Size = { width: number; height: number };
+export type Pixel = { x: number; y: number };
+/** Web Mercator; at zoom 0 the world is 256 px wide, as on Google's map. */
+export type Camera = LatLon & { zoom: number };
+export type Viewport = Camera & Size;

@@ -1,0 +1,48 @@
+import type { Bearing, PositionSource } from '../bearing/bearing.types';
+import type { MediaItem } from '../media/media.types';
+
+export type ObservationType = 'bearing' | 'quick';
+
+export type Observation = {
+  id: string;
+  type: ObservationType;
+  subject: string;
+  count: number;
+  behaviour: string | null;
+  notes: string;
+  /** ISO 8601 with the UTC offset of where it was entered. */
+  observedAt: string;
+  createdAt: string;
+  updatedAt: string;
+  targetLat: number;
+  targetLon: number;
+  targetE: number | null;
+  targetN: number | null;
+  bearingId: string | null;
+  /** These four describe a quick capture's position. */
+  positionSource: PositionSource | null;
+  accuracyM: number | null;
+  fixAt: string | null;
+  fixStale: boolean;
+};
+
+export type ObservationRecord = Observation & { bearing: Bearing | null; media: MediaItem[] };
+
+/** What a list row and a map marker need. `seq` is the row's number in the database. */
+export type ObservationSummary = Pick<
+  Observation,
+  'id' | 'type' | 'subject' | 'count' | 'observedAt' | 'targetLat' | 'targetLon'
+> & {
+  seq: number;
+  observedMs: number;
+  mediaCount: number;
+  observerLat: number | null;
+  observerLon: number | null;
+};
+
+/** Local dates as `yyyy-MM-dd`, inclusive; empty for no bound. */
+export type DateRange = { from: string; to: string };
+export type ObservationFilter = DateRange & { search: string; type: ObservationType | 'all' };
+
+export const ANY_DATE: DateRange = { from: '', to: '' };
+export const NO_FILTER: ObservationFilter = { ...ANY_DATE, search: '', type: 'all' };

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import { LIMITS } from '@/config/limits';
+
+import { groupDigits } from '../geo';
+import { withWallTime } from './time';
+
+/** Counts characters as people do, an emoji as one. */
+const text = (max: number) =>
+  z
+    .string()
+    .trim()
+    .refine(
+      (value) => value.length <= 2 * max && [...value].length <= max,
+      `Use at most ${groupDigits(max)} characters.`,
+    );
+
+const COUNT_RULE = `Type a whole number from 1 to ${LIMITS.maxCount}.`;
+
+const fields = z.object({
+  subject: text(LIMITS.subjectChars).min(1, 'Name the species or subject.'),
+  count: z
+    .string()
+    .trim()
+    .regex(/^(\d+|[1-9]['’.,\s]\d{3})$/, COUNT_RULE)
+    .transform((digits) => Number(digits.replace(/\D/g, '')))
+    .refine((count) => count >= 1 && count <= LIMITS.maxCount, COUNT_RULE),
+  behaviour: text(LIMITS.behaviourChars),
+  notes: text(LIMITS.notesChars),
+  date: z.iso
+    .date('Choose a date.')
+    .refine((date) => date >= '1900', 'Choose a year from 1900 on.'),
+  time: z.iso.time({ precision: -1, error: 'Choose a time.' }),
+});
+
+/** `stamp` is the record's present time, which gives the date and time their zone. */
+export const observationSchema = (stamp: string) =>
+  fields.transform(({ date, time, ...rest }, context) => {
+    const observedAt = withWallTime(stamp, { date, time });
+    if (Date.parse(observedAt) > Date.now() + LIMITS.futureMinutes * 60_000) {
+      context.addIssue({
+        code: 'custom',
+        path: ['date'],
+        message: `The date and time cannot be more than ${LIMITS.futureMinutes} minutes in the future.`,
+      });
+    }
+    return { ...rest, observedAt };
+  });
+
+export type FormText = z.input<typeof fields>;
+export type FormValues = z.output<ReturnType<typeof observationSchema>>;

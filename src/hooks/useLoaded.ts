@@ -1,0 +1,39 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { messageOf } from '@/domain/errors';
+import { useRecordsStore } from '@/store/recordsStore';
+
+type Loaded<T> = { stamp: string; data?: T; error?: string };
+
+/**
+ * Loads from the records, again whenever they or `key` change, but only for a screen in front.
+ * The last data stays until the next arrives, and `load` is given it.
+ */
+export function useLoaded<T>(key: unknown, load: (previous: T | undefined) => Promise<T>) {
+  const revision = useRecordsStore((state) => state.revision);
+  const [attempt, setAttempt] = useState(0);
+  const [loaded, setLoaded] = useState<Loaded<T>>({ stamp: '' });
+  const stamp = JSON.stringify([key, revision, attempt]);
+  const isDue = useIsFocused() && loaded.stamp !== stamp;
+  const start = useEffectEvent(() => load(loaded.data));
+
+  useEffect(() => {
+    if (!isDue) return undefined;
+    let isWanted = true;
+    start().then(
+      (data) => isWanted && setLoaded({ stamp, data }),
+      (error: unknown) => isWanted && setLoaded({ stamp, error: messageOf(error) }),
+    );
+    return () => {
+      isWanted = false;
+    };
+  }, [isDue, stamp]);
+
+  return {
+    data: loaded.data,
+    error: loaded.error,
+    isCurrent: loaded.stamp === stamp,
+    retry: () => setAttempt(attempt + 1),
+  };
+}

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+
+import {
+  hasRecords,
+  readPage,
+  readPoints,
+  readRecentSubjects,
+  readSummaries,
+} from '@/data/repositories/listing';
+import { readLastBearing, readRecord } from '@/data/repositories/records';
+import { readStatistics } from '@/data/repositories/statistics';
+import { indexRecords } from '@/domain/map/clusters';
+import type {
+  DateRange,
+  ObservationFilter,
+  ObservationSummary,
+} from '@/domain/observation/observation.types';
+import { useRecordsStore } from '@/store/recordsStore';
+
+import { useLoaded } from './useLoaded';
+
+const PAGE_SIZE = 40;
+
+export const useRecord = (id: string) => useLoaded(id, () => readRecord(id));
+export const useLastBearing = () => useLoaded(null, readLastBearing).data;
+export const useRecentSubjects = () => useLoaded(null, readRecentSubjects).data;
+export const useSummaries = (seqs: number[]) => useLoaded(seqs, () => readSummaries(seqs));
+export const useStatistics = (month: string) => useLoaded(month, () => readStatistics(new Date()));
+export const useRecordIndex = (range: DateRange) =>
+  useLoaded(range, async () => indexRecords(await readPoints(range)));
+
+type Pages = {
+  filterKey: string;
+  revision: number;
+  rows: ObservationSummary[];
+  isComplete: boolean;
+  isLogEmpty: boolean;
+};
+
+export function useRecordList(filter: ObservationFilter) {
+  const filterKey = JSON.stringify(filter);
+  const revision = useRecordsStore((state) => state.revision);
+  const [wanted, setWanted] = useState({ filterKey, count: PAGE_SIZE });
+  if (wanted.filterKey !== filterKey) setWanted({ filterKey, count: PAGE_SIZE });
+
+  const loaded = useLoaded<Pages>(wanted, async (previous) => {
+    // After a change to the records, all that was shown is read again, so the list keeps its place.
+    const kept =
+      previous?.filterKey === filterKey && previous.revision === revision ? previous.rows : [];
+    const limit = Math.max(PAGE_SIZE, wanted.count - kept.length);
+    const page = await readPage(filter, limit, kept.at(-1));
+    const rows = [...kept, ...page];
+    return {
+      filterKey,
+      revision,
+      rows,
+      isComplete: page.length < limit,
+      isLogEmpty: rows.length === 0 && !(await hasRecords()),
+    };
+  });
+
+  function loadMore() {
+    const { data, isCurrent } = loaded;
+    if (data && isCurrent && !data.isComplete)
+      setWanted({ filterKey, count: data.rows.length + PAGE_SIZE });
+  }
+
+  return { ...loaded, loadMore };
+}

@@ -1,0 +1,25 @@
+import {
+  clearPendingDeletions,
+  logFailedDeletion,
+  readPendingDeletions,
+} from '@/data/repositories/pendingDeletions';
+import { messageOf } from '@/domain/errors';
+import { mediaFiles } from '@/services/files/mediaFiles';
+import { currentDraft } from '@/store/draftStore';
+
+/** Deletes the files that no record holds, sparing the draft's. Resolves to how many resisted. */
+export async function sweepFiles(): Promise<number> {
+  const spared = new Set(currentDraft()?.media.map((item) => item.fileUri));
+  const doomed = (await readPendingDeletions()).filter((fileUri) => !spared.has(fileUri));
+  const removed: string[] = [];
+  for (const fileUri of doomed) {
+    try {
+      await mediaFiles.remove(fileUri);
+      removed.push(fileUri);
+    } catch (error) {
+      await logFailedDeletion(fileUri, messageOf(error));
+    }
+  }
+  if (removed.length > 0) await clearPendingDeletions(removed);
+  return doomed.length - removed.length;
+}

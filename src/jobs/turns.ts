@@ -1,0 +1,11 @@
+import pLimit from 'p-limit';
+
+/** Jobs that touch both rows and files take turns, so a sweep never meets a half-added file. */
+export const inTurn = pLimit(1);
+
+/** For tidying up, which the next launch repeats: its failure must not fail the job that it follows. */
+export const tidy = (work: Promise<unknown>) =>
+  work.then(
+    () => undefined,
+    (error: unknown) => console.warn('Left for the next launch:', error),
+  );

@@ -1,0 +1,5 @@
+import { create } from 'zustand';
+
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings/settings.types';
+
+export const useSettings = create<Settings>(() => DEFAULT_SETTINGS);
