@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -12,8 +12,8 @@ import { gps, gpsState } from '@/services/sensors/gps';
 import { useSettings } from '@/store/settingsStore';
 
 /** Runs the GPS while the screen is in front. */
-export function useGps() {
-  useFocusEffect(gps.retain);
+export function useGps(isWanted = true) {
+  useFocusEffect(useCallback(() => (isWanted ? gps.retain() : undefined), [isWanted]));
   return useStore(gpsState);
 }
 

@@ -2,7 +2,7 @@ import { magneticField, MODEL_VALID_UNTIL } from 'magvar';
 
 import { roundAzimuth, roundTo, type LatLon } from '../geo';
 import type { Settings } from '../settings/settings.types';
-import type { Declination, North } from './bearing.types';
+import type { Declination, North, Station } from './bearing.types';
 
 export type DeclinationSettings = Pick<Settings, 'declinationMode' | 'manualDeclinationDeg'>;
 
@@ -11,6 +11,11 @@ export function earthField({ lat, lon }: LatLon, when: Date) {
   const field = magneticField(lat, lon, 0, when);
   return { declinationDeg: roundTo(field.declination, 2), strengthUt: field.f / 1000 };
 }
+
+export const declinationOf = (station: Station): Declination => ({
+  deg: station.declinationDeg,
+  source: station.declinationSource,
+});
 
 export const isModelOutdated = (when: Date) => when.getUTCFullYear() >= MODEL_VALID_UNTIL;
 

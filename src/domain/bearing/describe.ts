@@ -8,6 +8,7 @@ import {
 } from '../geo';
 import type { Declination, DistanceSource, Measurement, Place, Station } from './bearing.types';
 import { crossBearings } from './crossBearing';
+import { declinationOf, isModelOutdated } from './declination';
 import { accuracyOf } from './place';
 
 export const DISTANCE_SOURCE_NAMES: Record<DistanceSource, string> = {
@@ -53,14 +54,16 @@ export const describeAccuracy = (accuracyM: number | null) =>
 export const describePlace = (place: Place) =>
   `${PLACE_SOURCE_NAMES[place.source]} · ${describeAccuracy(place.accuracyM)}`;
 
-export const describeDeclination = ({ deg, source }: Declination) =>
-  `Declination ${formatDeclination(deg)}, ${DECLINATION_SOURCE_NAMES[source]}`;
+export function describeDeclination({ deg, source }: Declination, when: Date): string {
+  const caveat = source === 'model' && isModelOutdated(when) ? ', which is out of date' : '';
+  return `Declination ${formatDeclination(deg)}, ${DECLINATION_SOURCE_NAMES[source]}${caveat}`;
+}
 
 export const describeTrueAzimuth = (station: Station) =>
   `${azimuthDigits(station.azimuthDeg)}° true`;
 
 /** How the azimuth came about, with both values where it was magnetic. */
-export function describeAzimuth(station: Station): string {
+export function describeAzimuth(station: Station, capturedAt: Date): string {
   const { magneticAzimuthDeg, azimuthSource } = station;
   const read =
     magneticAzimuthDeg === null ? 'true' : `${azimuthDigits(magneticAzimuthDeg)}° magnetic`;
@@ -70,7 +73,7 @@ export function describeAzimuth(station: Station): string {
       : `Typed as ${read}`;
   const line = `${origin} · ± ${station.azimuthErrorDeg}°`;
   if (azimuthSource === 'manual' && magneticAzimuthDeg === null) return line;
-  return `${line}\n${describeDeclination({ deg: station.declinationDeg, source: station.declinationSource })}`;
+  return `${line}\n${describeDeclination(declinationOf(station), capturedAt)}`;
 }
 
 export function describeDistance(bearing: Measurement): string {

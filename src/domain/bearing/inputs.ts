@@ -10,6 +10,7 @@ import type {
   Station,
   StationInput,
 } from './bearing.types';
+import { declinationOf } from './declination';
 import { observerOf } from './place';
 
 export type CompassLock = {
@@ -86,7 +87,7 @@ const stationInput = (station: Station): StationInput => ({
   azimuthText: azimuthDigits(station.magneticAzimuthDeg ?? station.azimuthDeg),
   north: station.magneticAzimuthDeg === null ? 'true' : 'magnetic',
   compass: station.azimuthSource === 'compass' ? station.compassAccuracy : null,
-  declination: { deg: station.declinationDeg, source: station.declinationSource },
+  declination: declinationOf(station),
   azimuthErrorDeg: station.azimuthErrorDeg,
 });
 

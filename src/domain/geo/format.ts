@@ -13,6 +13,13 @@ export const groupDigits = (value: number | string) =>
 
 export const formatWgs84 = ({ lat, lon }: LatLon) => `${fixed(lat, 6)}, ${fixed(lon, 6)}`;
 
+/** Spelled out, for choosing between two readings of typed text. */
+export function describeHemispheres(point: LatLon): string {
+  const axis = (deg: number, letters: string) =>
+    `${roundTo(Math.abs(deg), 6)}° ${letters[deg < 0 ? 1 : 0]}`;
+  return `${axis(point.lat, 'NS')}, ${axis(point.lon, 'EW')}${toLv95(point) ? ' (in the LV95 area)' : ''}`;
+}
+
 export function formatLv95(point: LatLon): string {
   const grid = toLv95(point);
   return grid ? `${groupDigits(fixed(grid.e, 1))}, ${groupDigits(fixed(grid.n, 1))}` : OUTSIDE_LV95;

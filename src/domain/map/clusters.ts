@@ -1,13 +1,12 @@
 import Supercluster from 'supercluster';
 
 import type { LatLon } from '../geo';
-import type { ObservationSummary } from '../observation/observation.types';
+import type { RecordGlance } from '../observation/observation.types';
 import { countOf, positionOf } from '../observation/record';
 import { boundsOf, MAX_ZOOM } from './camera';
 import type { MapMarker, MapShapes, Viewport } from './map.types';
 
 export type RecordPoint = LatLon & { seq: number };
-export type RecordIndex = ReturnType<typeof indexRecords>;
 
 const CLUSTER_RADIUS_PX = 44;
 /** So few are all drawn, which keeps a line in view when only its observer is. */
@@ -28,6 +27,8 @@ export function indexRecords(points: RecordPoint[]) {
 
   return {
     points,
+    /** Differs when other records are shown, but not when one of them is merely edited. */
+    key: `${points.length} ${points.reduce((sum, point) => sum + point.seq, 0)}`,
 
     /** The clusters in view, and the rows of the records that stand alone. */
     inView(view: Viewport) {
@@ -54,10 +55,10 @@ export function indexRecords(points: RecordPoint[]) {
       return { clusters, seqs };
     },
 
-    /** The zoom at which a cluster falls apart, or its rows if they share one spot. */
-    open(cluster: MapMarker): { zoom: number } | { seqs: number[] } {
+    /** The view in which a cluster falls apart, or its rows if they share one spot. */
+    open(cluster: MapMarker): { zoom: number; points: LatLon[] } | { seqs: number[] } {
       const zoom = index.getClusterExpansionZoom(Number(cluster.id));
-      if (zoom <= MAX_ZOOM) return { zoom };
+      if (zoom <= MAX_ZOOM) return { zoom, points: [cluster.at] };
       return {
         seqs: index.getLeaves(Number(cluster.id), Infinity).map((leaf) => leaf.properties.seq),
       };
@@ -65,13 +66,11 @@ export function indexRecords(points: RecordPoint[]) {
   };
 }
 
-export const observerPointOf = ({
-  observerLat: lat,
-  observerLon: lon,
-}: ObservationSummary): LatLon | null => (lat === null || lon === null ? null : { lat, lon });
+const observerPointOf = ({ observerLat: lat, observerLon: lon }: RecordGlance): LatLon | null =>
+  lat === null || lon === null ? null : { lat, lon };
 
 /** A record's marker has the record's id. */
-export function recordShapes(records: ObservationSummary[]): Required<Omit<MapShapes, 'areas'>> {
+export function recordShapes(records: RecordGlance[]): Required<Omit<MapShapes, 'areas'>> {
   const bearings = records.flatMap((record) => {
     const observer = observerPointOf(record);
     return observer ? [{ record, observer }] : [];

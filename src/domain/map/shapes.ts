@@ -4,6 +4,8 @@ import type { Measurement, Station } from '../bearing/bearing.types';
 import { observerOf } from '../bearing/place';
 import { targetOf } from '../bearing/resolve';
 import { projectTarget, type LatLon } from '../geo';
+import type { ObservationRecord } from '../observation/observation.types';
+import { positionOf } from '../observation/record';
 import type { MapLine, MapMarker, MapShapes } from './map.types';
 
 export const markerAt = (kind: MapMarker['kind'], at: LatLon, name: string): MapMarker => ({
@@ -42,6 +44,7 @@ function wedgeOf(bearing: Measurement): LatLon[] {
   ];
 }
 
+export const TARGET_NAME = 'Target';
 const STATION_NAMES = ['Observer', 'Second station'];
 
 /** Stations with their open-ended rays. */
@@ -61,7 +64,7 @@ export function bearingShapes(bearing: Measurement): Required<MapShapes> {
   );
   const showsRays = bearing.distanceSource === 'cross' || bearing.distanceSource === 'map';
   return {
-    markers: [...markers, markerAt('target', targetOf(bearing), 'Target')],
+    markers: [...markers, markerAt('target', targetOf(bearing), TARGET_NAME)],
     lines: [
       ...(showsRays ? lines : []),
       lineFrom(bearing, bearing.distanceM, 'measure', 'measure'),
@@ -69,6 +72,11 @@ export function bearingShapes(bearing: Measurement): Required<MapShapes> {
     areas: [{ id: 'wedge', points: wedgeOf(bearing) }],
   };
 }
+
+export const recordMapShapes = (record: ObservationRecord): MapShapes =>
+  record.bearing
+    ? bearingShapes(record.bearing)
+    : { markers: [markerAt('target', positionOf(record), 'Position')] };
 
 /** What a view of these shapes must hold; rays run on beyond it. */
 export const extentOf = ({ markers, areas = [] }: MapShapes): LatLon[] => [

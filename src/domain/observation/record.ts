@@ -9,7 +9,7 @@ import {
   formatWgs84,
   type LatLon,
 } from '../geo';
-import type { Observation, ObservationRecord } from './observation.types';
+import type { Observation, ObservationRecord, RecordGlance } from './observation.types';
 import { formatStampWithZone } from './time';
 
 export const TYPE_NAMES = { bearing: 'Bearing', quick: 'Quick' } as const;
@@ -17,6 +17,13 @@ export const TYPE_NAMES = { bearing: 'Bearing', quick: 'Quick' } as const;
 export const positionOf = (record: Pick<Observation, 'targetLat' | 'targetLon'>): LatLon => ({
   lat: record.targetLat,
   lon: record.targetLon,
+});
+
+export const glanceOf = (record: ObservationRecord): RecordGlance => ({
+  ...record,
+  mediaCount: record.media.length,
+  observerLat: record.bearing?.observerLat ?? null,
+  observerLon: record.bearing?.observerLon ?? null,
 });
 
 export const quickPlaceOf = (record: Observation): Place => ({

@@ -11,6 +11,16 @@ export const subjectKey = (subject: string) =>
     .toLowerCase()
     .replace(/ς/g, 'σ');
 
+const MAX_SUGGESTIONS = 8;
+
+/** The recent subjects that match what is typed so far. */
+export function suggestSubjects(recent: string[], typed: string): string[] {
+  const key = searchKey(typed);
+  return recent
+    .filter((subject) => subject !== typed && searchKey(subject).includes(key))
+    .slice(0, MAX_SUGGESTIONS);
+}
+
 /** Letters that Unicode does not take apart into a base and an accent. */
 const PLAIN_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', æ: 'ae', œ: 'oe' };
 

@@ -87,8 +87,7 @@ export const compass = sharedWatch({
   },
 });
 
-// The heading needs the location permission, and its declination a fresh fix.
 gpsState.subscribe((now, before) => {
-  if (now.access !== before.access || (now.fix?.sinceWake && !before.fix?.sinceWake))
-    compass.restart();
+  const hasChanged = now.access !== before.access || (now.fix?.sinceWake && !before.fix?.sinceWake);
+  if (hasChanged && locationDevice.headingNeedsLocation) compass.restart();
 });

@@ -17,6 +17,8 @@ const EVERY_SECOND = {
 };
 
 export const locationDevice: LocationDevice = {
+  headingNeedsLocation: true,
+
   async access(mayAsk) {
     // With location switched off, iOS reports every app's permission as denied.
     const isOn = await Location.hasServicesEnabledAsync();

@@ -8,6 +8,8 @@ import type { LocationDevice } from './sensors.types';
 let wasRefused = false;
 
 export const locationDevice: LocationDevice = {
+  headingNeedsLocation: false,
+
   async access() {
     const { state } = await navigator.permissions.query({ name: 'geolocation' });
     return state === 'denied' || (state === 'prompt' && wasRefused) ? 'denied' : 'granted';

@@ -12,6 +12,8 @@ export type Heading = {
 };
 
 export type LocationDevice = {
+  /** The heading needs the location permission, and its declination a fresh fix. */
+  headingNeedsLocation: boolean;
   access(mayAsk: boolean): Promise<LocationAccess>;
   lastKnown(): Promise<Fix | null>;
   /** `onEnd` reports that the stream has died. */

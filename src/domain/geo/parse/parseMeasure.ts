@@ -82,6 +82,9 @@ export function parseAzimuth(typed: string): Parsed<number> {
   return angle;
 }
 
+export const parseDeclination = (typed: string) =>
+  parseAngle(typed, 180, { e: 1, east: 1, w: -1, west: -1 });
+
 /** A signed angle of at most `limitDeg` either way. */
 export function parseAngle(typed: string, limitDeg: number, suffixes?: Record<string, 1 | -1>) {
   const angle = readAngle(typed, suffixes);

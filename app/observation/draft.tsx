@@ -1,0 +1,1 @@
+export { DraftFlow as default } from '@/components/draft/DraftFlow';

@@ -1,0 +1,82 @@
+import Svg, { G, Path, Text } from 'react-native-svg';
+
+import { toPixelPath } from '@/domain/map/camera';
+import { gridLines, scaleBar, type GridLine } from '@/domain/map/graticule';
+import type { MapShapes, Pixel, Viewport } from '@/domain/map/map.types';
+import { SVG_FONT } from '@/theme';
+
+import { INKS } from './inks';
+
+const pathOf = (pixels: Pixel[]) =>
+  `M${pixels.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
+
+/** Along the top and the left edge, clear of the corners. */
+function labelSpot({ axis, path: [start] }: GridLine, view: Viewport): Pixel | null {
+  if (!start) return null;
+  if (axis === 'vertical')
+    return start.x > 0 && start.x < view.width - 64
+      ? { x: start.x + 3, y: Math.max(0, start.y) + 14 }
+      : null;
+  return start.y > 36 && start.y < view.height - 44
+    ? { x: Math.max(0, start.x) + 4, y: start.y - 4 }
+    : null;
+}
+
+type GridDrawingProps = Required<Omit<MapShapes, 'markers'>> & { view: Viewport };
+
+export function GridDrawing({ view, lines, areas }: GridDrawingProps) {
+  const grid = gridLines(view);
+  const scale = scaleBar(view);
+  return (
+    <Svg aria-hidden height={view.height} width={view.width}>
+      <Path d={grid.map((line) => pathOf(line.path)).join('')} fill="none" stroke={INKS.grid} />
+      {areas.map(({ id, points }) => (
+        <Path
+          d={`${pathOf(toPixelPath(view, points))}Z`}
+          fill={INKS.wedge}
+          key={id}
+          stroke={INKS.target}
+          strokeWidth={0.75}
+          testID="map-area"
+        />
+      ))}
+      {lines.map(({ id, points, kind }) => (
+        <Path
+          d={pathOf(toPixelPath(view, points))}
+          fill="none"
+          key={id}
+          stroke={INKS.line[kind].color}
+          strokeWidth={INKS.line[kind].width}
+          testID={`map-${kind}`}
+        />
+      ))}
+      <G fill={INKS.label} fontFamily={SVG_FONT} fontSize={12}>
+        {grid.map((line, index) => {
+          const spot = labelSpot(line, view);
+          return (
+            spot && (
+              <Text key={index} {...spot}>
+                {line.label}
+              </Text>
+            )
+          );
+        })}
+      </G>
+      <G fill={INKS.cluster} fontFamily={SVG_FONT} fontSize={12} fontWeight="700">
+        <Path
+          d={`M12 ${view.height - 18}v6h${scale.widthPx}v-6`}
+          fill="none"
+          stroke={INKS.cluster}
+          strokeWidth={2}
+        />
+        <Text x={16} y={view.height - 18}>
+          {scale.label}
+        </Text>
+        <Path d={`M${view.width - 20} 22l7 18l-7 -5l-7 5z`} />
+        <Text textAnchor="middle" x={view.width - 20} y={54}>
+          N
+        </Text>
+      </G>
+    </Svg>
+  );
+}

@@ -1,0 +1,117 @@
+import { useMemo, useState } from 'react';
+
+import { Page, RoundButton, Row, Stack } from '@/components/ui';
+import { recordShapes } from '@/domain/map/clusters';
+import type { MapMarker, Viewport } from '@/domain/map/map.types';
+import { markerAt } from '@/domain/map/shapes';
+import { ANY_DATE } from '@/domain/observation/observation.types';
+import { countOf, glanceOf } from '@/domain/observation/record';
+import { useRecord, useRecordIndex, useSummaries } from '@/hooks/useRecords';
+import { useGps } from '@/hooks/useSensors';
+import { useRecordsStore } from '@/store/recordsStore';
+
+import { DateFilter } from '../observation/DateFilter';
+import { ObservationRow } from '../observation/ObservationRow';
+import { AccessNotice, FixNotice } from '../position/GpsNotices';
+import { LoadFailure } from '../shell/Fallbacks';
+import { openRecord } from '../shell/navigation';
+import { MapCanvas, type Frame } from './MapCanvas';
+import { SameSpotSheet } from './SameSpotSheet';
+
+/** What the camera was last asked to show; all the records if nothing. */
+type Request = { turn: number } & ({ frame?: Omit<Frame, 'key'> } | { me: true });
+
+export function MapScreen() {
+  const [range, setRange] = useState(ANY_DATE);
+  const [request, setRequest] = useState<Request>({ turn: 0 });
+  const [view, setView] = useState<Viewport | null>(null);
+  const [selectedId, setSelectedId] = useState('');
+  const [sameSpot, setSameSpot] = useState<number[] | null>(null);
+  const turn = request.turn + 1;
+
+  const focus = useRecordsStore((state) => state.mapFocus);
+  const [shownFocus, setShownFocus] = useState<typeof focus>(null);
+  if (focus !== shownFocus) {
+    setShownFocus(focus);
+    setRange(ANY_DATE);
+    setSelectedId(focus?.id ?? '');
+    setRequest({ turn, frame: focus ?? undefined });
+  }
+
+  const { data: index, error, retry } = useRecordIndex(range);
+  const { clusters, seqs } = useMemo(
+    () => (index && view ? index.inView(view) : { clusters: [], seqs: [] }),
+    [index, view],
+  );
+  const singles = useSummaries(seqs).data ?? [];
+  const record = useRecord(selectedId).data;
+  const selected = record?.id === selectedId ? glanceOf(record) : null;
+  const shapes = recordShapes([
+    ...singles.filter(({ id }) => id !== selected?.id),
+    ...(selected ? [selected] : []),
+  ]);
+
+  const isLocating = 'me' in request;
+  const gps = useGps(isLocating);
+  const fix = isLocating ? gps.fix : null;
+  const asked = fix ? { points: [fix] } : 'frame' in request ? request.frame : undefined;
+  const frame: Frame = asked
+    ? { ...asked, key: `${request.turn} ${fix?.sinceWake}` }
+    : { points: index?.points ?? [], key: `all ${index?.key}` };
+
+  function onMarkerPress(marker: MapMarker) {
+    if (marker.kind === 'target') setSelectedId(marker.id);
+    const opened = marker.kind === 'cluster' && index?.open(marker);
+    if (!opened) return;
+    if ('seqs' in opened) setSameSpot(opened.seqs);
+    else setRequest({ turn, frame: opened });
+  }
+
+  function onRange(next: typeof range) {
+    setRange(next);
+    setSelectedId('');
+    setRequest({ turn });
+  }
+
+  return (
+    <Page
+      corner={<DateFilter onChange={onRange} range={range} />}
+      scrolls={false}
+      subtitle={index && countOf(index.points.length, 'observation')}
+      title="Map"
+    >
+      {error && <LoadFailure error={error} retry={retry} />}
+      {isLocating && <AccessNotice />}
+      {isLocating && <FixNotice />}
+      <MapCanvas
+        buttons={
+          <RoundButton
+            icon="locate"
+            name="Locate me"
+            onPress={() => setRequest({ turn, me: true })}
+          />
+        }
+        frame={frame}
+        isInteractive
+        lines={shapes.lines}
+        markers={[
+          ...(fix ? [markerAt('me', fix, 'Your position')] : []),
+          ...shapes.markers,
+          ...clusters,
+        ]}
+        onMarkerPress={onMarkerPress}
+        onPick={() => setSelectedId('')}
+        onViewChange={setView}
+      />
+      {selected && (
+        <Row>
+          <Stack grows>
+            <ObservationRow onPress={openRecord} row={selected} />
+          </Stack>
+          <RoundButton icon="close" name="Close" onPress={() => setSelectedId('')} />
+        </Row>
+      )}
+      {sameSpot && <SameSpotSheet onClose={() => setSameSpot(null)} seqs={sameSpot} />}
+    </Page>
+  );
+}

@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { Button, Cluster, ConfirmSheet, Notice } from '@/components/ui';
+import { observerOf } from '@/domain/bearing/place';
+import { messageOf } from '@/domain/errors';
+import { extentOf, recordMapShapes } from '@/domain/map/shapes';
+import { shareText } from '@/domain/observation/record';
+import { useAction } from '@/hooks/useAction';
+import { deleteRecord } from '@/jobs/deletion';
+import { startBearingFrom } from '@/jobs/startDraft';
+import { system } from '@/services/system/system';
+import { useRecordsStore } from '@/store/recordsStore';
+
+import { leavePage, openDraft, openExport } from '../shell/navigation';
+import type { RecordProps } from './WithRecord';
+
+export function DetailActions({ record }: RecordProps) {
+  const { id, bearing } = record;
+  const [isAsking, setAsking] = useState(false);
+  const [shareNote, setShareNote] = useState<string | null>(null);
+  const deletion = useAction();
+
+  function showOnMap() {
+    useRecordsStore.setState({ mapFocus: { id, points: extentOf(recordMapShapes(record)) } });
+    router.dismissTo('/map');
+  }
+
+  async function remove() {
+    await deleteRecord(record);
+    setAsking(false);
+    leavePage();
+  }
+
+  return (
+    <>
+      {bearing && (
+        <Button
+          icon="add"
+          label="Another from here"
+          onPress={() => openDraft(() => startBearingFrom(observerOf(bearing)))}
+        />
+      )}
+      <Cluster>
+        <Button icon="map-outline" label="Show on map" onPress={showOnMap} />
+        <Button
+          icon="share-outline"
+          label="Share"
+          onPress={() =>
+            void system.shareText(shareText(record)).catch(messageOf).then(setShareNote)
+          }
+        />
+      </Cluster>
+      {shareNote && <Notice title={shareNote} tone="blue" />}
+      <Cluster>
+        <Button
+          icon="archive-outline"
+          label="Export this record"
+          onPress={() => openExport([id])}
+        />
+        <Button
+          icon="trash-outline"
+          label="Delete"
+          onPress={() => setAsking(true)}
+          variant="danger"
+        />
+      </Cluster>
+      {isAsking && (
+        <ConfirmSheet
+          confirmLabel="Delete"
+          error={deletion.error}
+          onCancel={() => setAsking(false)}
+          onConfirm={() => void deletion.run(remove)}
+          text={`“${record.subject}” and its media will be removed from this phone for good.`}
+          title="Delete this observation?"
+        />
+      )}
+    </>
+  );
+}

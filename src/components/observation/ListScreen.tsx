@@ -1,0 +1,94 @@
+import { useState } from 'react';
+
+import { Button, Choice, Field, NextStep, Notice, Page, RoundButton } from '@/components/ui';
+import { NO_FILTER } from '@/domain/observation/observation.types';
+import { TYPE_NAMES } from '@/domain/observation/record';
+import { useRecordList } from '@/hooks/useRecords';
+import { useSelection } from '@/hooks/useSelection';
+
+import { LoadFailure, NoObservations } from '../shell/Fallbacks';
+import { openExport, openRecord } from '../shell/navigation';
+import { DateFilter } from './DateFilter';
+import { ObservationList } from './ObservationList';
+
+export function ListScreen() {
+  const [filter, setFilter] = useState(NO_FILTER);
+  const { data, error, retry, loadMore } = useRecordList(filter);
+  const selection = useSelection();
+  const { ids } = selection;
+
+  if (error !== undefined || data?.isLogEmpty) {
+    return (
+      <Page title="Observations">
+        {error === undefined ? <NoObservations /> : <LoadFailure error={error} retry={retry} />}
+      </Page>
+    );
+  }
+
+  return (
+    <Page
+      corner={
+        ids ? (
+          <RoundButton icon="close" name="Stop selecting" onPress={selection.stop} />
+        ) : (
+          <RoundButton icon="checkmark-done" name="Select" onPress={selection.start} />
+        )
+      }
+      footer={
+        ids && (
+          <>
+            {selection.error && <Notice title={selection.error} tone="coral" />}
+            <Button label="Select all" onPress={() => selection.selectAll(filter)} />
+            <Button
+              disabled={ids.size === 0}
+              icon="share-outline"
+              label="Export"
+              onPress={() => openExport([...ids])}
+              variant="primary"
+            />
+          </>
+        )
+      }
+      scrolls={false}
+      subtitle={ids ? `${ids.size} selected` : 'Newest first'}
+      title="Observations"
+    >
+      <Field
+        autoCorrect={false}
+        beside={
+          <DateFilter
+            onChange={(range) => setFilter({ ...filter, from: range.from, to: range.to })}
+            range={filter}
+          />
+        }
+        label="Search"
+        onChangeText={(search) => setFilter({ ...filter, search })}
+        placeholder="Species or subject"
+        returnKeyType="search"
+        value={filter.search}
+      />
+      <Choice
+        name="Type"
+        onChange={(type) => setFilter({ ...filter, type })}
+        options={{ all: 'All', ...TYPE_NAMES }}
+        value={filter.type}
+      />
+      {data?.rows.length === 0 ? (
+        <NextStep
+          action={{ label: 'Clear filters', onPress: () => setFilter(NO_FILTER) }}
+          icon="search-outline"
+          text="Try another spelling, type or date."
+          title="No matches"
+        />
+      ) : (
+        <ObservationList
+          listKey={data?.filterKey}
+          onEndReached={loadMore}
+          onPress={ids ? selection.toggle : openRecord}
+          rows={data?.rows ?? []}
+          selection={ids}
+        />
+      )}
+    </Page>
+  );
+}

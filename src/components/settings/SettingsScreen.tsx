@@ -1,0 +1,108 @@
+import { useState } from 'react';
+
+import { Choice, Fact, Field, Notice, Page, Panel, Txt } from '@/components/ui';
+import { describeDeclination } from '@/domain/bearing/describe';
+import { messageOf } from '@/domain/errors';
+import { parseDeclination, SYSTEM_NAMES } from '@/domain/geo';
+import type { Settings } from '@/domain/settings/settings.types';
+import { useSettled } from '@/hooks/useSettled';
+import { changeSettings } from '@/jobs/settings';
+import { useSettings } from '@/store/settingsStore';
+
+import { leavePage } from '../shell/navigation';
+import { DeleteAllData } from './DeleteAllData';
+
+type ManualDeclinationProps = { deg: number; onChange(deg: number): void };
+
+function ManualDeclination({ deg, onChange }: ManualDeclinationProps) {
+  const [text, setText] = useState(String(deg));
+  const isSettled = useSettled(text);
+  const parsed = parseDeclination(text);
+
+  function onChangeText(typed: string) {
+    setText(typed);
+    const next = parseDeclination(typed);
+    if ('value' in next) onChange(next.value);
+  }
+
+  return (
+    <>
+      {/* The full keyboard, because iOS's number pads have no minus. */}
+      <Field
+        autoCorrect={false}
+        error={isSettled && 'error' in parsed ? parsed.error : undefined}
+        label="Manual declination"
+        onChangeText={onChangeText}
+        unit="°"
+        value={text}
+      />
+      <Txt
+        tone="muted"
+        variant="small"
+      >{`East is positive, west negative. In use: ${describeDeclination({ deg, source: 'manual' }, new Date())}.`}</Txt>
+    </>
+  );
+}
+
+export function SettingsScreen() {
+  const settings = useSettings();
+  const [error, setError] = useState<string | null>(null);
+  const change = (next: Partial<Settings>) =>
+    void changeSettings(next)
+      .then(() => null, messageOf)
+      .then(setError);
+
+  return (
+    <Page onBack={leavePage} title="Settings">
+      {error && (
+        <Notice
+          text={error}
+          title="The change will be forgotten when the app closes"
+          tone="coral"
+        />
+      )}
+      <Panel title="Default coordinate display">
+        <Choice
+          name="Default coordinate display"
+          onChange={(coordDisplay) => change({ coordDisplay })}
+          options={SYSTEM_NAMES}
+          value={settings.coordDisplay}
+        />
+        <Txt tone="muted" variant="small">
+          Both systems are always shown. This one comes first.
+        </Txt>
+      </Panel>
+      <Panel title="Declination correction">
+        <Choice
+          name="Declination correction"
+          onChange={(declinationMode) => change({ declinationMode })}
+          options={{ auto: 'Auto', manual: 'Manual' }}
+          value={settings.declinationMode}
+        />
+        {settings.declinationMode === 'manual' && (
+          <ManualDeclination
+            deg={settings.manualDeclinationDeg}
+            onChange={(manualDeclinationDeg) => change({ manualDeclinationDeg })}
+          />
+        )}
+        <Txt tone="muted" variant="small">
+          It turns a magnetic heading into a true one. A change never alters saved records.
+        </Txt>
+      </Panel>
+      <Panel>
+        <Fact label="Units" value="Metres" />
+      </Panel>
+      <Panel title="Privacy">
+        <Txt>
+          Your records stay on this phone. There is no account, no cloud and no tracking, and the
+          app is left out of system backups: an export is the only copy off the phone.
+        </Txt>
+        <Txt tone="muted" variant="small">
+          In a build with Google’s map, while that map is on screen, Google receives the area shown,
+          your IP address, a device id and diagnostics. The grid map sends nothing.
+        </Txt>
+      </Panel>
+      <DeleteAllData />
+    </Page>
+  );
+}

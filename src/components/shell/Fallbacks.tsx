@@ -1,0 +1,40 @@
+import { NextStep, Page } from '@/components/ui';
+
+import { leavePage, openCapture } from './navigation';
+
+type LoadFailureProps = { error: string; retry(): void };
+
+export function LoadFailure({ error, retry }: LoadFailureProps) {
+  return (
+    <NextStep
+      action={{ label: 'Try again', onPress: retry }}
+      icon="alert-circle-outline"
+      text={error}
+      title="This could not be loaded"
+    />
+  );
+}
+
+export function NoObservations() {
+  return (
+    <NextStep
+      action={{ label: 'Capture', onPress: openCapture }}
+      icon="telescope-outline"
+      text="Point the phone at a bird and take your first bearing."
+      title="No observations yet"
+    />
+  );
+}
+
+export function NotFound({ what }: { what: string }) {
+  return (
+    <Page onBack={leavePage} title="Not found">
+      <NextStep
+        action={{ label: 'Go back', onPress: leavePage }}
+        icon="help-outline"
+        text="It may have been deleted, or the link is wrong."
+        title={`This ${what} does not exist`}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { corner, space, usePalette, type Tone } from '@/theme';
+
+import { Icon } from './Icon';
+import { Row, Stack } from './Layout';
+import { Txt } from './Txt';
+
+type NoticeProps = {
+  title: string;
+  text?: string;
+  tone?: Tone;
+  picture?: ReactNode;
+  children?: ReactNode;
+};
+
+const ICONS = {
+  amber: 'warning-outline',
+  coral: 'alert-circle-outline',
+  blue: 'information-circle-outline',
+  green: 'checkmark-circle-outline',
+} as const;
+
+export function Notice({ title, text, tone = 'amber', picture, children }: NoticeProps) {
+  return (
+    <Stack
+      gap="sm"
+      role="alert"
+      style={[styles.notice, { backgroundColor: usePalette()[`${tone}Tint`] }]}
+    >
+      <Row gap="md">
+        {picture ?? <Icon name={ICONS[tone]} size={22} tone={tone} />}
+        <Stack gap="xs" grows>
+          <Txt tone={tone} variant="strong">
+            {title}
+          </Txt>
+          {text ? <Txt variant="small">{text}</Txt> : null}
+        </Stack>
+      </Row>
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { borderRadius: corner.md, padding: space.md } });

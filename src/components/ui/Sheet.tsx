@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { corner, MAX_WIDTH_PX, PaletteContext, palettes, space } from '@/theme';
+
+import { RoundButton } from './Button';
+import { FormScroll } from './FormScroll';
+import { Row } from './Layout';
+import { Txt } from './Txt';
+
+type SheetProps = { title: string; onClose(): void; scrolls?: boolean; children: ReactNode };
+
+/** Open for as long as it is mounted. */
+export function Sheet({ title, onClose, scrolls = true, children }: SheetProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      animationType="fade"
+      aria-label={title}
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      statusBarTranslucent
+      transparent
+    >
+      <PaletteContext value={palettes.light}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.scrim, { paddingTop: insets.top + space.xl }]}
+        >
+          <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} tabIndex={-1} />
+          <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+            <Row style={styles.header}>
+              <Txt role="heading" style={styles.title} variant="title">
+                {title}
+              </Txt>
+              <RoundButton icon="close" name="Close" onPress={onClose} />
+            </Row>
+            {scrolls ? (
+              <FormScroll contentStyle={styles.content}>{children}</FormScroll>
+            ) : (
+              <View style={styles.content}>{children}</View>
+            )}
+          </View>
+        </KeyboardAvoidingView>
+      </PaletteContext>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    alignItems: 'center',
+    backgroundColor: palettes.light.scrim,
+    flex: 1,
+    justifyContent: 'flex-end',
+  },
+  sheet: {
+    backgroundColor: palettes.light.page,
+    borderTopLeftRadius: corner.xl,
+    borderTopRightRadius: corner.xl,
+    flexShrink: 1,
+    maxWidth: MAX_WIDTH_PX,
+    width: '100%',
+  },
+  header: { padding: space.lg, paddingBottom: space.sm },
+  title: { flex: 1 },
+  content: { flexShrink: 1, gap: space.md, padding: space.lg, paddingTop: space.xs },
+});

@@ -1,0 +1,28 @@
+import { usePalette } from '@/theme';
+
+import { Stack } from './Layout';
+import { Txt } from './Txt';
+import type { WhenPickerProps } from './WhenPicker.types';
+import { whenBoxStyle } from './whenBoxStyle';
+
+export function WhenPicker({ label, mode, value, onChange }: WhenPickerProps) {
+  const palette = usePalette();
+  return (
+    <Stack gap="xs">
+      <Txt tone="muted" variant="label">
+        {label}
+      </Txt>
+      <input
+        aria-label={label}
+        onChange={(event) => onChange(event.target.value)}
+        style={{
+          ...whenBoxStyle(palette),
+          color: palette.text,
+          font: '16px system-ui, sans-serif',
+        }}
+        type={mode}
+        value={value}
+      />
+    </Stack>
+  );
+}

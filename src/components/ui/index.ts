@@ -1,0 +1,16 @@
+export { Badge } from './Badge';
+export { Button, RoundButton } from './Button';
+export { Chip, ChipStrip, Choice } from './Chip';
+export { ConfirmSheet } from './ConfirmSheet';
+export { Field } from './Field';
+export { Icon, type IconName } from './Icon';
+export { Cluster, Row, Stack } from './Layout';
+export { Meter } from './Meter';
+export { NextStep } from './NextStep';
+export { Notice } from './Notice';
+export { Page } from './Page';
+export { Fact, FigureCard, Hero, Panel } from './Panel';
+export { Sheet } from './Sheet';
+export { Touch } from './Touch';
+export { Txt } from './Txt';
+export { WhenPicker } from './WhenPicker';
