@@ -48,7 +48,12 @@ export async function tour(user, look) {
   await user.tap('Adjust uncertainty');
   await look('uncertainty');
   await user.tap('Close', 'Continue to form');
-  await user.fill({ 'Species or subject': 'Peregrine Falcon', Count: '2', Behaviour: 'Feeding young', Notes: 'Ledge below the larch.' });
+  await user.fill({
+    'Species or subject': 'Peregrine Falcon',
+    Count: '2',
+    Behaviour: 'Feeding young',
+    Notes: 'Ledge below the larch.',
+  });
   await look('form');
   await user.attach('Pick from gallery', PHOTO);
   await user.control('Remove Photo 1').scrollIntoViewIfNeeded();

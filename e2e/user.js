@@ -11,13 +11,21 @@ export class User {
   }
 
   control(name) {
-    const roles = ['button', 'radio', 'checkbox', 'tab'].map((role) => this.page.getByRole(role, { name, exact: true }));
+    const roles = ['button', 'radio', 'checkbox', 'tab'].map((role) =>
+      this.page.getByRole(role, { name, exact: true }),
+    );
     // A sheet's controls come after those of the page behind it.
-    return roles.reduce((all, next) => all.or(next)).filter({ visible: true }).last();
+    return roles
+      .reduce((all, next) => all.or(next))
+      .filter({ visible: true })
+      .last();
   }
 
   field(name) {
-    return this.page.getByLabel(name, { exact: true }).and(this.page.locator('input, textarea')).filter({ visible: true });
+    return this.page
+      .getByLabel(name, { exact: true })
+      .and(this.page.locator('input, textarea'))
+      .filter({ visible: true });
   }
 
   text(text) {
@@ -52,12 +60,23 @@ export class User {
   async point(magneticDeg, pitchDeg = 0) {
     if (!this.sensors) {
       this.sensors = await this.page.context().newCDPSession(this.page);
-      await this.sensors.send('Emulation.setSensorOverrideEnabled', { enabled: true, type: 'absolute-orientation' });
+      await this.sensors.send('Emulation.setSensorOverrideEnabled', {
+        enabled: true,
+        type: 'absolute-orientation',
+      });
     }
     const [yaw, pitch] = [(-magneticDeg * Math.PI) / 360, (pitchDeg * Math.PI) / 360];
     const { sin, cos } = Math;
-    const quaternion = { x: cos(yaw) * sin(pitch), y: sin(yaw) * sin(pitch), z: sin(yaw) * cos(pitch), w: cos(yaw) * cos(pitch) };
-    await this.sensors.send('Emulation.setSensorOverrideReadings', { type: 'absolute-orientation', reading: { quaternion } });
+    const quaternion = {
+      x: cos(yaw) * sin(pitch),
+      y: sin(yaw) * sin(pitch),
+      z: sin(yaw) * cos(pitch),
+      w: cos(yaw) * cos(pitch),
+    };
+    await this.sensors.send('Emulation.setSensorOverrideReadings', {
+      type: 'absolute-orientation',
+      reading: { quaternion },
+    });
   }
 
   standAt(latitude, longitude, accuracy = 5) {
@@ -128,7 +147,9 @@ export class User {
 
   mediaFiles() {
     return this.page.evaluate(async () => {
-      const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('media', { create: true });
+      const folder = await (
+        await navigator.storage.getDirectory()
+      ).getDirectoryHandle('media', { create: true });
       return Array.fromAsync(folder.keys());
     });
   }

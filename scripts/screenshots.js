@@ -7,10 +7,18 @@ const IN_README = ['capture', 'bearing-locked', 'result', 'detail', 'map'];
 
 test.use({ deviceScaleFactor: 1.5 });
 
-test('the README’s screenshots, and every other screen in test-results/', async ({ user, page }) => {
+test('the README’s screenshots, and every other screen in test-results/', async ({
+  user,
+  page,
+}) => {
   await tour(user, async (name) => {
     // Sheets fade in, and the dial settles.
     await page.waitForTimeout(500);
-    await page.screenshot({ path: path.join(IN_README.includes(name) ? 'docs/screenshots' : 'test-results/screens', `${name}.png`) });
+    await page.screenshot({
+      path: path.join(
+        IN_README.includes(name) ? 'docs/screenshots' : 'test-results/screens',
+        `${name}.png`,
+      ),
+    });
   });
 });

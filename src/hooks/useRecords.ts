@@ -9,7 +9,7 @@ import {
 } from '@/data/repositories/listing';
 import { readLastBearing, readRecord } from '@/data/repositories/records';
 import { readStatistics } from '@/data/repositories/statistics';
-import { indexRecords } from '@/domain/map/clusters';
+import { DRAW_ALL_UP_TO, indexRecords } from '@/domain/map/clusters';
 import type {
   DateRange,
   ObservationFilter,
@@ -27,7 +27,12 @@ export const useRecentSubjects = () => useLoaded(null, readRecentSubjects).data;
 export const useSummaries = (seqs: number[]) => useLoaded(seqs, () => readSummaries(seqs));
 export const useStatistics = (month: string) => useLoaded(month, () => readStatistics(new Date()));
 export const useRecordIndex = (range: DateRange) =>
-  useLoaded(range, async () => indexRecords(await readPoints(range)));
+  useLoaded(range, async () => {
+    const points = await readPoints(range);
+    const few =
+      points.length <= DRAW_ALL_UP_TO ? await readSummaries(points.map(({ seq }) => seq)) : [];
+    return indexRecords(points, few);
+  });
 
 type Pages = {
   filterKey: string;

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Badge, Button, Choice, Field, Icon, Row, Stack, Txt } from '@/components/ui';
 import type { StationInput, StationKey } from '@/domain/bearing/bearing.types';
@@ -84,7 +85,7 @@ export function AzimuthInput({
       ) : (
         <Row wraps>
           {compass && <Icon name="lock-closed" tone="green" />}
-          <Txt style={{ flexGrow: 1 }} tone={compass ? 'green' : 'muted'} variant="heading">
+          <Txt style={styles.state} tone={compass ? 'green' : 'muted'} variant="heading">
             {compass ? 'Locked' : 'Typed by hand'}
           </Txt>
           <Button
@@ -117,9 +118,11 @@ export function AzimuthInput({
       />
       {!('error' in resolved) && (compass !== null || north === 'magnetic') && (
         <Txt tone="muted" variant="small">
-          {`${north === 'magnetic' ? `That is ${describeTrueAzimuth(resolved)}. ` : ''}${describeDeclination(declinationOf(resolved), context.when)}`}
+          {`${compass ? `± ${resolved.azimuthErrorDeg}°. ` : ''}${north === 'magnetic' ? `That is ${describeTrueAzimuth(resolved)}. ` : ''}${describeDeclination(declinationOf(resolved), context.when)}`}
         </Txt>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ state: { flexGrow: 1 } });

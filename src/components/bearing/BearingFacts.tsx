@@ -19,7 +19,7 @@ type TargetReadoutProps = { bearing: Measurement; target: LatLon; withMinutes?: 
 export function TargetReadout({ bearing, target, withMinutes }: TargetReadoutProps) {
   return (
     <>
-      <Row style={{ justifyContent: 'space-between' }} wraps>
+      <Row spreads wraps>
         <Txt role="heading" tone="coral" variant="heading">
           Target
         </Txt>

@@ -9,6 +9,8 @@ import { formatMetres } from '@/domain/geo';
 import { chooseDistanceSource } from '@/jobs/editRange';
 
 import type { StepProps } from '../draft/draft.types';
+import { PlaceNotice } from '../position/GpsNotices';
+import { PlaceSummary } from '../position/PlaceSummary';
 import { AzimuthInput } from './AzimuthInput';
 import { DistanceInput, DistancePresets } from './DistanceInput';
 import { MethodChooser } from './MethodChooser';
@@ -78,6 +80,8 @@ export function BearingStep(props: StepProps) {
           ref={distanceField}
         />
       )}
+      {first.place && first.gps !== 'live' && <PlaceSummary place={first.place} title="Observer" />}
+      {first.place && first.gps !== 'live' && <PlaceNotice place={first.place} />}
     </StepPage>
   );
 }

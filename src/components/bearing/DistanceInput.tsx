@@ -8,7 +8,7 @@ import { distanceDigits, formatMetres, formatRadius, parseDistance } from '@/dom
 import { useSettled } from '@/hooks/useSettled';
 import { editRange, typeDistance } from '@/jobs/editRange';
 
-const PRESETS_M = [25, 50, 100, 150, 200, 300, 500, 750, 1000, 2000];
+const PRESETS_M = [50, 100, 200, 300, 500, 750, 1000, 2000];
 
 export function DistancePresets({ range }: { range: RangeInput }) {
   return (

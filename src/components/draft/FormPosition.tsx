@@ -8,7 +8,10 @@ import { Coordinates } from '../position/Coordinates';
 import { PlaceNotice } from '../position/GpsNotices';
 import type { StepProps } from './draft.types';
 
-function summaryOf({ draft, context }: StepProps): { name: string; point: LatLon; line: string } | Refusal {
+function summaryOf({
+  draft,
+  context,
+}: StepProps): { name: string; point: LatLon; line: string } | Refusal {
   const { place } = draft.first;
   if (!place) return { error: NO_PLACE };
   if (draft.type === 'quick') return { name: 'Position', point: place, line: describePlace(place) };

@@ -17,7 +17,7 @@ function Markers({ view, markers, onMarkerPress }: RendererProps) {
     if (x < -TOUCH_PX || y < -TOUCH_PX || x > view.width + TOUCH_PX || y > view.height + TOUCH_PX)
       return null;
     const spot = { position: 'absolute', left: x - TOUCH_PX / 2, top: y - TOUCH_PX / 2 } as const;
-    const glyph = <MarkerGlyph count={marker.count} kind={marker.kind} />;
+    const glyph = <MarkerGlyph {...marker} />;
     return onMarkerPress && (marker.kind === 'target' || marker.kind === 'cluster') ? (
       <Touch key={marker.id} name={marker.name} onPress={() => onMarkerPress(marker)} style={spot}>
         {glyph}

@@ -46,10 +46,10 @@ export function MapScreen() {
   const singles = useSummaries(seqs).data ?? [];
   const record = useRecord(selectedId).data;
   const selected = record?.id === selectedId ? glanceOf(record) : null;
-  const shapes = recordShapes([
-    ...singles.filter(({ id }) => id !== selected?.id),
-    ...(selected ? [selected] : []),
-  ]);
+  const shapes = recordShapes(
+    [...singles.filter(({ id }) => id !== selected?.id), ...(selected ? [selected] : [])],
+    selectedId,
+  );
 
   const isLocating = 'me' in request;
   const gps = useGps(isLocating);
@@ -57,7 +57,7 @@ export function MapScreen() {
   const asked = fix ? { points: [fix] } : 'frame' in request ? request.frame : undefined;
   const frame: Frame = asked
     ? { ...asked, key: `${request.turn} ${fix?.sinceWake}` }
-    : { points: index?.points ?? [], key: `all ${index?.key}` };
+    : { points: index?.extent ?? [], key: `all ${index?.key}` };
 
   function onMarkerPress(marker: MapMarker) {
     if (marker.kind === 'target') setSelectedId(marker.id);
@@ -77,7 +77,7 @@ export function MapScreen() {
     <Page
       corner={<DateFilter onChange={onRange} range={range} />}
       scrolls={false}
-      subtitle={index && countOf(index.points.length, 'observation')}
+      subtitle={index && countOf(index.count, 'observation')}
       title="Map"
     >
       {error && <LoadFailure error={error} retry={retry} />}

@@ -6,13 +6,13 @@ import { corner, space, TOUCH_PX } from '@/theme';
 
 import { INKS } from './inks';
 
-type MarkerGlyphProps = Pick<MapMarker, 'kind' | 'count'>;
+type MarkerGlyphProps = Pick<MapMarker, 'kind' | 'count' | 'isSelected'>;
 
 /** Centred in a square the size of a fingertip. Target and observer differ in shape as well as colour. */
-export function MarkerGlyph({ kind, count = 0 }: MarkerGlyphProps) {
+export function MarkerGlyph({ kind, count = 0, isSelected }: MarkerGlyphProps) {
   return (
     <View collapsable={false} style={styles.box}>
-      <View style={[styles.glyph, styles[kind]]}>
+      <View style={[styles.glyph, styles[kind], isSelected && styles.selected]}>
         {kind === 'cluster' && (
           <Txt allowFontScaling={false} tone="onAction" variant="label">
             {count < 1000 ? count : `${Math.round(count / 1000)}k`}
@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
     minWidth: 18,
   },
   target: { backgroundColor: INKS.target, borderRadius: 3, transform: [{ rotate: '45deg' }] },
+  selected: { borderColor: INKS.cluster, borderWidth: 3, height: 26, minWidth: 26 },
   observer: { backgroundColor: INKS.observer },
   me: {
     backgroundColor: INKS.rim,

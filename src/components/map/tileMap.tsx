@@ -106,14 +106,14 @@ function Renderer(props: RendererProps & { onGiveUp(): void }) {
             anchor={{ x: 0.5, y: 0.5 }}
             coordinate={toLatLng(marker.at)}
             draggable={marker.id === draggableId}
-            // The glyph is drawn once, so a new count needs a new marker.
-            key={`${marker.id} ${marker.count}`}
+            // The glyph is drawn once, so a new look needs a new marker.
+            key={`${marker.id} ${marker.count} ${marker.isSelected}`}
             onDragEnd={({ nativeEvent }) => onPick?.(toLatLon(nativeEvent.coordinate))}
             onPress={() => onMarkerPress?.(marker)}
             tracksViewChanges={false}
             zIndex={index}
           >
-            <MarkerGlyph count={marker.count} kind={marker.kind} />
+            <MarkerGlyph {...marker} />
           </Marker>
         )),
       ]}

@@ -1,8 +1,8 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, type IconName } from '@/components/ui';
-import { palettes, space, textStyles } from '@/theme';
+import { Icon, Txt, type IconName } from '@/components/ui';
+import { palettes, space } from '@/theme';
 
 const TABS: { name: string; title: string; icon: IconName }[] = [
   { name: 'index', title: 'Capture', icon: 'compass-outline' },
@@ -13,17 +13,23 @@ const TABS: { name: string; title: string; icon: IconName }[] = [
 
 export function TabShell() {
   const { bottom } = useSafeAreaInsets();
-  const { coral, muted, card, border } = palettes.light;
+  const { card, border } = palettes.light;
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
-        tabBarActiveTintColor: coral,
-        tabBarInactiveTintColor: muted,
-        // Four labels share 360 px; the system's own bars do not scale theirs either.
-        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: textStyles.label,
+        // Four labels share 360 px; the system's own bars do not scale theirs either.
+        tabBarLabel: ({ focused, children }) => (
+          <Txt
+            allowFontScaling={false}
+            testID="fixed-size"
+            tone={focused ? 'coral' : 'muted'}
+            variant="label"
+          >
+            {children}
+          </Txt>
+        ),
         tabBarStyle: {
           backgroundColor: card,
           borderTopColor: border,

@@ -14,7 +14,7 @@ export function MonthChart({ months }: MonthChartProps) {
   return (
     <Stack gap="sm">
       {[...months].reverse().map(({ month, total }) => {
-        const name = format(parseISO(month), 'MMM yy');
+        const name = format(parseISO(month), 'MMM yyyy');
         return (
           <Row key={month}>
             <Txt style={styles.name} tone="muted" variant="small">
@@ -34,7 +34,7 @@ export function MonthChart({ months }: MonthChartProps) {
 }
 
 const styles = StyleSheet.create({
-  name: { flexShrink: 0, minWidth: '22%' },
+  name: { flexShrink: 0, width: '30%' },
   bar: { flex: 1 },
   total: { flexShrink: 0, minWidth: '14%', textAlign: 'right' },
 });

@@ -14,7 +14,7 @@ type ShareProps = { name: string; total: number; of: number };
 function Share({ name, total, of }: ShareProps) {
   return (
     <Stack gap="xs">
-      <Row style={styles.spread}>
+      <Row spreads>
         <Txt>{name}</Txt>
         <Txt style={styles.total} variant="strong">
           {groupDigits(total)}
@@ -79,6 +79,5 @@ export function StatisticsScreen() {
 }
 
 const styles = StyleSheet.create({
-  spread: { justifyContent: 'space-between' },
   total: { flexShrink: 0 },
 });

@@ -9,8 +9,20 @@ export function Stack({ gap = 'md', grows, style, ...rest }: BoxProps) {
   return <View {...rest} style={[{ gap: space[gap] }, grows && styles.grows, style]} />;
 }
 
-export function Row({ gap = 'sm', wraps, style, ...rest }: BoxProps & { wraps?: boolean }) {
-  return <Stack {...rest} gap={gap} style={[styles.row, wraps && styles.wraps, style]} />;
+export function Row({
+  gap = 'sm',
+  wraps,
+  spreads,
+  style,
+  ...rest
+}: BoxProps & { wraps?: boolean; spreads?: boolean }) {
+  return (
+    <Stack
+      {...rest}
+      gap={gap}
+      style={[styles.row, wraps && styles.wraps, spreads && styles.spreads, style]}
+    />
+  );
 }
 
 /** Side by side and sharing the width, or one under another where large text needs the room. */
@@ -26,6 +38,7 @@ const styles = StyleSheet.create({
   grows: { flex: 1 },
   row: { alignItems: 'center', flexDirection: 'row' },
   wraps: { flexWrap: 'wrap' },
+  spreads: { justifyContent: 'space-between' },
   cluster: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   cell: { flexGrow: 1, maxWidth: '100%', minWidth: '45%' },
 });

@@ -18,7 +18,7 @@ export function WhenPicker({ label, mode, value, onChange }: WhenPickerProps) {
         style={{
           ...whenBoxStyle(palette),
           color: palette.text,
-          font: '16px system-ui, sans-serif',
+          font: '16px -apple-system, "Segoe UI", Roboto, sans-serif',
         }}
         type={mode}
         value={value}

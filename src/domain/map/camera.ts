@@ -5,7 +5,8 @@ const MIN_ZOOM = 0;
 export const MAX_ZOOM = 20;
 const CLOSE_ZOOM = 17;
 const MAX_LAT = 89.9;
-const FRAME_MARGIN_PX = 48;
+/** Keeps what is framed clear of the map's buttons. */
+const FRAME_MARGIN_PX = 72;
 const SWITZERLAND: Camera = { lat: 46.8, lon: 8.23, zoom: 6.7 };
 
 /** Mercator's northing, scaled like degrees of longitude. */
@@ -75,7 +76,7 @@ export function fitted(points: LatLon[], size: Size): Camera {
     south = Math.min(south, lat);
     north = Math.max(north, lat);
   }
-  const room = (px: number) => Math.max(1, px - 2 * FRAME_MARGIN_PX);
+  const room = (px: number) => Math.max(0.65 * px, px - 2 * FRAME_MARGIN_PX);
   const zoom = Math.min(
     zoomFor(room(size.width), east - west),
     zoomFor(room(size.height), stretch(north) - stretch(south)),

@@ -10,9 +10,10 @@ export type RecordPoint = LatLon & { seq: number };
 
 const CLUSTER_RADIUS_PX = 44;
 /** So few are all drawn, which keeps a line in view when only its observer is. */
-const DRAW_ALL_UP_TO = 80;
+export const DRAW_ALL_UP_TO = 80;
 
-export function indexRecords(points: RecordPoint[]) {
+/** `few` are the records themselves if they are few, so that their observers are framed too. */
+export function indexRecords(points: RecordPoint[], few: RecordGlance[]) {
   const index = new Supercluster<{ seq: number }>({
     radius: CLUSTER_RADIUS_PX,
     extent: 256,
@@ -26,7 +27,8 @@ export function indexRecords(points: RecordPoint[]) {
   );
 
   return {
-    points,
+    count: points.length,
+    extent: [...points, ...few.flatMap((record) => observerPointOf(record) ?? [])],
     /** Differs when other records are shown, but not when one of them is merely edited. */
     key: `${points.length} ${points.reduce((sum, point) => sum + point.seq, 0)}`,
 
@@ -70,7 +72,10 @@ const observerPointOf = ({ observerLat: lat, observerLon: lon }: RecordGlance): 
   lat === null || lon === null ? null : { lat, lon };
 
 /** A record's marker has the record's id. */
-export function recordShapes(records: RecordGlance[]): Required<Omit<MapShapes, 'areas'>> {
+export function recordShapes(
+  records: RecordGlance[],
+  selectedId: string,
+): Required<Omit<MapShapes, 'areas'>> {
   const bearings = records.flatMap((record) => {
     const observer = observerPointOf(record);
     return observer ? [{ record, observer }] : [];
@@ -88,6 +93,7 @@ export function recordShapes(records: RecordGlance[]): Required<Omit<MapShapes, 
         kind: 'target',
         at: positionOf(record),
         name: record.subject,
+        isSelected: record.id === selectedId,
       })),
     ],
     lines: bearings.map(({ record, observer }) => ({

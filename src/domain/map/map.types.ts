@@ -7,6 +7,7 @@ export type MapMarker = {
   /** Read by screen readers. */
   name: string;
   count?: number;
+  isSelected?: boolean;
 };
 export type MapLine = { id: string; points: LatLon[]; kind: 'measure' | 'ray' };
 export type MapArea = { id: string; points: LatLon[] };

@@ -2,7 +2,9 @@ import type { ParsedPosition } from '../geo.types';
 import { fromLv95, isInLv95Area } from '../lv95';
 import type { Cut } from './cuts';
 
-const METRES = /^([ENOXY])? ?((?:\d[' .,]?)?\d{2,3}[' .,]?\d{3})(?:[.,](\d+))? ?m? ?([ENOXY])?$/;
+// Points and commas group only in pairs: 2.570150 is degrees, 2.570.150 is metres.
+const WHOLE = String.raw`\d[' ]\d{3}[' ]?\d{3}|\d\.\d{3}\.\d{3}|\d,\d{3},\d{3}|\d{2,4}[' .,]?\d{3}`;
+const METRES = new RegExp(String.raw`^([ENOXY])? ?(${WHOLE})(?:[.,](\d+))? ?m? ?([ENOXY])?$`);
 
 function readMetres(text: string) {
   const [match, before, whole = '', decimals = '', after] = METRES.exec(text) ?? [];
@@ -21,7 +23,7 @@ function readPair({ left, right }: Cut): ParsedPosition | null {
   // In both Swiss grids every easting is larger than every northing, so the order is free.
   const [east, north] = first.value > second.value ? [first, second] : [second, first];
   // Smaller pairs are degrees with three decimals.
-  if (east.value < 400_000 && north.value < 1_000_000) return null;
+  if (east.value < 400_000) return null;
 
   const isLv03 = east.value < 1_000_000;
   if (isLv03 !== north.value < 1_000_000) {

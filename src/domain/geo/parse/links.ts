@@ -28,6 +28,10 @@ const PLACES: RegExp[][] = [
 /** These sites put the longitude first, or shift their coordinates away from WGS84. */
 const FOREIGN = /^[^?#]*\b(yandex|2gis|baidu|amap|mapy)\./i;
 
+// A link ends at a space, except one that follows a comma.
+const GEO_URI = /\bgeo: ?[-+\d](?:, |\S)*/i;
+const WEB_LINK = /(?:https?:\/\/|\b[a-z]{2,20}\.[a-z]{2,3}\/)(?:, |\S)*/i;
+
 function unescape(link: string): string {
   try {
     return decodeURIComponent(link.replace(/\+/g, ' '));
@@ -39,18 +43,13 @@ function unescape(link: string): string {
 
 /** The coordinates that a `geo:` URI or a map link carries, as text; null if there is no link. */
 export function coordinatesInLink(text: string): { text: string } | Refusal | null {
-  const [link] =
-    /\bgeo: ?[-+\d]\S*(?:, ?\S+)?/i.exec(text) ??
-    /(?:https?:\/\/|\b[a-z]{2,20}\.[a-z]{2,3}\/)\S*(?:, \S+)?/i.exec(text) ??
-    [];
+  const [link] = GEO_URI.exec(text) ?? WEB_LINK.exec(text) ?? [];
   if (!link) return null;
   if (FOREIGN.test(link))
     return { error: 'Links from this map are not supported. Copy the coordinates instead.' };
   if (/;crs=(?!wgs84)/i.test(link)) return { error: 'This link is not in WGS84.' };
 
-  const plain = unescape(
-    /, \S+$/.test(link) ? link : (text.slice(text.indexOf(link)).split(' ')[0] ?? link),
-  );
+  const plain = unescape(link);
   for (const patterns of PLACES) {
     const matches = patterns.map((pattern) => pattern.exec(plain));
     if (matches.every((match) => match !== null)) {

@@ -20,7 +20,7 @@ const WORDS: [RegExp, string][] = [
 ];
 
 const SYSTEM_LABEL =
-  /\b(wgs ?84|lv ?(95|03)|mn ?(95|03)|ch ?1903\+?|epsg: ?(4326|2056|21781))( ?[/:])?/g;
+  /\b(wgs ?84|lv ?(95|03)|mn ?(95|03)|ch ?1903\+?|epsg: ?(4326|2056|21781))( ?[/:])?|\blat ?[/,] ?(long?|lng)\b:?/g;
 const LETTERS = 'a-zà-ÿφλ';
 const TOKEN = new RegExp(String.raw`\d+|[${LETTERS}]+(?:\.(?!\d))?|.`, 'g');
 const MAX_TOKENS = 80;
@@ -28,13 +28,16 @@ const MAX_TOKENS = 80;
 const meaningOf = (word: string) =>
   WORDS.find(([spelling]) => spelling.test(word.replace('.', '')))?.[1];
 
+const wordsOf = (text: string): string[] => text.match(new RegExp(`[${LETTERS}]+`, 'g')) ?? [];
+
 /** "Hide 2: …" is a caption; "lat: …" and "46:56:52" are not. */
 function withoutCaption(text: string): string {
   const [caption = '', name = ''] = /^([^:]*):/.exec(text) ?? [];
-  const words = name.match(new RegExp(`[${LETTERS}]+`, 'g')) ?? [];
+  const words = wordsOf(name);
   const last = words.at(-1);
   const isCaption = last !== undefined && words.some((word) => (meaningOf(word) ?? ' ') === ' ');
-  if (!isCaption) return text;
+  // "Nest (lon, lat): …" says something about the numbers, and must not be dropped.
+  if (!isCaption || words.slice(0, -1).some((word) => meaningOf(word) === 'λ')) return text;
   // In "Nest lat: 46.9" the label belongs to the number.
   const label = name.trim().endsWith(last) && /[φλ]/.test(meaningOf(last) ?? '') ? last : '';
   return label + text.slice(caption.length);
@@ -44,7 +47,7 @@ function withoutCaption(text: string): string {
 export function tokenize(input: string): { tokens: string[] } | Refusal {
   const text = withoutCaption(input.toLowerCase().replace(SYSTEM_LABEL, ' '))
     .replace(/(±|\+\/-) ?[\d.,']+ ?k?m\b/g, ' ')
-    .replace(/\([^\d()]{6,}\) ?$/, ' ')
+    .replace(/\([^\d()]*\) ?$/, (remark) => (wordsOf(remark).some(meaningOf) ? remark : ' '))
     .replace(/"([a-z]{3,9})"/g, '$1')
     .replace(/^ ?"(.*)" ?$/, '$1')
     .replace(/([\d.,]{1,9}) ?m ?([\d.,]{1,9}) ?s/g, `$1'$2"`);

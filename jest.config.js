@@ -1,0 +1,35 @@
+const TRANSFORMED =
+  'react-native|@react-native|expo|@expo|standard-navigation|@shopify|nanoid|p-limit|yocto-queue|supercluster|kdbush';
+
+process.env.TZ = 'Europe/Zurich';
+
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED})`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+const onPhone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/src/tests/phone/**/*.test.js'],
+  setupFilesAfterEnv: ['<rootDir>/src/tests/support/setupPhone.js'],
+});
+
+module.exports = {
+  // The first render compiles the whole app.
+  testTimeout: 180_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'node',
+      testMatch: ['<rootDir>/src/tests/{domain,config}/**/*.test.js'],
+    },
+    onPhone('android'),
+    onPhone('ios'),
+  ],
+};

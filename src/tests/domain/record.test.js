@@ -1,0 +1,184 @@
+import * as fc from 'fast-check';
+import Papa from 'papaparse';
+
+import { withPlace } from '@/domain/bearing/inputs';
+import { draftOfRecord, recordOfDraft } from '@/domain/draft/draft';
+import { csvHeader, csvRows } from '@/domain/export/csv';
+import { courseBetween, parsePosition } from '@/domain/geo';
+import { observationSchema } from '@/domain/observation/observation.validation';
+import { positionOf, shareText } from '@/domain/observation/record';
+import { searchKey, subjectKey } from '@/domain/observation/subject';
+import { withWallTime } from '@/domain/observation/time';
+import { DEFAULT_SETTINGS } from '@/domain/settings/settings.types';
+
+import { aDraft, aRecord, BERN, NOW, someValues } from '../support/factories';
+import { anyPoint, holds, spread } from '../support/random';
+
+beforeAll(() => jest.useFakeTimers({ now: NOW.getTime() }));
+
+const typed = (min, max) =>
+  fc
+    .tuple(spread(min, max), fc.constantFrom(0, 1, 2, 4))
+    .map(([value, digits]) => value.toFixed(digits));
+const anyBearing = fc.record({
+  at: anyPoint.map(({ lat, lon }) => ({ lat: lat * 0.9, lon })),
+  azimuth: typed(0, 359),
+  distance: typed(20, 49_000),
+  first: fc.record({
+    north: fc.constantFrom('true', 'magnetic'),
+    compass: fc.constantFrom(null, 'high', 'low'),
+  }),
+  range: fc.record({
+    source: fc.constantFrom('estimate', 'measured', 'map'),
+    isLineOfSight: fc.boolean(),
+    angleText: typed(-80, 80),
+  }),
+});
+const CROSS = {
+  azimuth: '0',
+  second: { at: { lat: 46.948, lon: 7.4524 }, azimuth: '315' },
+  range: { source: 'cross' },
+};
+
+describe('a bearing', () => {
+  test('opened and saved under other settings, changes no number', () => {
+    const settings = { ...DEFAULT_SETTINGS, declinationMode: 'manual', manualDeclinationDeg: 12 };
+    holds(fc.oneof(anyBearing, fc.constant(CROSS)), (input) => {
+      const record = aRecord({}, input);
+      expect(recordOfDraft(draftOfRecord(record, aDraft()), someValues(), settings, NOW)).toEqual(
+        record,
+      );
+    });
+  });
+
+  test('typed in again from its shared text, lands within 0.2 m', () => {
+    holds(anyBearing, (input) => {
+      const record = aRecord({}, input);
+      const [, observer, azimuth, distance] =
+        /Observer: (.*)\nAzimuth: (.*) true\nDistance: (.*)\n/.exec(shareText(record));
+      const again = aRecord({}, { at: parsePosition(observer).value, azimuth, distance });
+      return courseBetween(positionOf(record), positionOf(again)).distanceM < 0.2;
+    });
+  });
+
+  test('with a magnetic azimuth keeps both values, and follows a corrected place', () => {
+    const record = aRecord({}, { azimuth: '358.25', first: { north: 'magnetic' } });
+    expect(record.bearing).toMatchObject({
+      magneticAzimuthDeg: 358.25,
+      azimuthDeg: 1.7,
+      declinationSource: 'model',
+    });
+    const draft = draftOfRecord(record, aDraft());
+    draft.first = withPlace(draft.first, { ...draft.first.place, lat: 44.3, lon: -69.8 }, 'off');
+    expect(
+      recordOfDraft(draft, someValues(), DEFAULT_SETTINGS, NOW).bearing.declinationDeg,
+    ).toBeLessThan(-14);
+  });
+
+  test.each([
+    [{ distance: '400' }, { distanceM: 400, distanceErrorM: 100, azimuthErrorDeg: 2 }],
+    [{ distance: '40', range: { source: 'measured' } }, { distanceErrorM: 1 }],
+    [
+      { distance: '400', range: { source: 'measured', isLineOfSight: true, angleText: '30' } },
+      { distanceM: 346.4, slopeDistanceM: 400, slopeAngleDeg: 30 },
+    ],
+    [{ first: { compass: 'medium' } }, { azimuthErrorDeg: 20, azimuthSource: 'compass' }],
+    [CROSS, { distanceM: 379.5, distanceSource: 'cross', secondStation: { azimuthDeg: 315 } }],
+  ])('from %j', (input, bearing) => {
+    expect(aRecord({}, input).bearing).toMatchObject(bearing);
+  });
+
+  test.each([
+    [{ ...CROSS.second, azimuth: '45' }, /do not meet ahead/],
+    [{ ...CROSS.second, azimuth: '352' }, /only [78]°/],
+    [{ at: BERN, azimuth: '20' }, /same place/],
+  ])('crossed from %j is refused with advice', (second, advice) => {
+    expect(aRecord({}, { ...CROSS, second }).error).toMatch(advice);
+  });
+});
+
+describe('the form', () => {
+  const parse = (change) =>
+    observationSchema('2027-01-06T09:30:00+01:00').safeParse({
+      subject: 'Wren',
+      count: '1',
+      behaviour: '',
+      notes: '',
+      date: '2027-01-06',
+      time: '09:30',
+      ...change,
+    });
+
+  test.each([
+    { subject: '🦅'.repeat(120) },
+    { count: ' 9999 ' },
+    { count: "1'200" },
+    { notes: 'n'.repeat(5000) },
+    { time: '09:35' },
+  ])('accepts case %#', (change) => {
+    expect(parse(change).success).toBe(true);
+  });
+
+  test.each([
+    { subject: '  ' },
+    { subject: 's'.repeat(121) },
+    { count: '0' },
+    { count: '10000' },
+    { count: '1.5' },
+    { notes: 'n'.repeat(5001) },
+    { date: '2026-02-30' },
+    { date: '' },
+    { time: '' },
+  ])('refuses case %# at its field', (change) => {
+    expect(parse(change).error.issues[0].path).toEqual(Object.keys(change));
+  });
+
+  test('refuses a time six minutes ahead', () => {
+    expect(parse({ time: '09:36' }).error.issues[0].message).toMatch(/future/);
+  });
+});
+
+test('an edited time keeps a trip’s offset, and follows daylight saving at home', () => {
+  expect(withWallTime('2026-12-31T06:10:42+13:00', { date: '2026-12-31', time: '06:15' })).toBe(
+    '2026-12-31T06:15:00+13:00',
+  );
+  expect(withWallTime('2027-01-06T06:10:42+01:00', { date: '2026-07-01', time: '05:00' })).toBe(
+    '2026-07-01T05:00:00+02:00',
+  );
+  expect(withWallTime('2027-01-06T06:10:42+01:00', { date: '2027-01-06', time: '06:10' })).toBe(
+    '2027-01-06T06:10:42+01:00',
+  );
+});
+
+test('subjects fold case and spacing beyond ASCII, and search folds accents too', () => {
+  expect(subjectKey(' MÄUSE  bussard ')).toBe(subjectKey('ma\u0308use bussard'));
+  expect(subjectKey('WEISSSTORCH')).toBe(subjectKey('Weißstorch'));
+  expect(subjectKey('Mause')).not.toBe(subjectKey('Mäuse'));
+  expect(searchKey('Montagu’s Havørn Épervier')).toBe("montagu's havorn epervier");
+});
+
+test('CSV keeps text as text and numbers as numbers', () => {
+  const record = aRecord(
+    { subject: '=1+1', behaviour: '@home', notes: '-2\n"+3", ü' },
+    { type: 'quick', at: { lat: -33.9, lon: -70.6 } },
+  );
+  const csv = csvHeader() + csvRows([record, aRecord()]);
+  expect(csv).toMatch(/^\ufeffid,type,.*\r\n/);
+  expect(csv).toContain(',-33.9,-70.6,,,10,');
+  expect(Papa.parse(csv, { header: true, skipEmptyLines: true }).data).toMatchObject([
+    {
+      subject: "'=1+1",
+      behaviour: "'@home",
+      notes: '\'-2\n"+3", ü',
+      localDate: '2027-01-06',
+      localTime: '09:00',
+      azimuthDeg: '',
+    },
+    {
+      targetE: '2601670.38',
+      observerLat: '46.948',
+      distanceM: '1000',
+      uncertaintyRadiusM: '252.7',
+    },
+  ]);
+});

@@ -1,0 +1,171 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { NO_FILTER } from '@/domain/observation/observation.types';
+
+import { aDraft, someValues } from '../support/factories';
+import { filesOn } from '../support/phone';
+import { launchJobs, rowsOf } from '../support/process';
+import { photo, video } from '../support/standIns/media';
+
+const allRecords = async (app) => app.readRecords(await app.readIds(NO_FILTER));
+const runExport = async (app, controller = new AbortController(), onProgress = () => {}) =>
+  app.exportRecords(await app.readIds(NO_FILTER), { signal: controller.signal, onProgress });
+const exportedFiles = () => filesOn().filter((name) => name.startsWith('cache/exports'));
+
+async function addMedia(app) {
+  phone.nextPick = [photo(), video(5)];
+  await app.addFromGallery();
+}
+
+async function withTwoRecords() {
+  const app = await launchJobs();
+  for (const subject of ['Dipper', 'Wren']) {
+    app.setDraft(aDraft());
+    await addMedia(app);
+    await app.saveDraft(someValues({ subject }));
+  }
+  await app.idle();
+  return app;
+}
+
+/** What must be either as before or as after. */
+const outline = (records) =>
+  records.map(({ subject, bearing, media }) => [
+    subject,
+    bearing.azimuthDeg,
+    media.map((item) => item.kind),
+  ]);
+
+const JOBS = {
+  async save(app) {
+    app.setDraft(aDraft());
+    await addMedia(app);
+    // Media that could not be added is reported, and the user then decides.
+    if (app.useDraftStore.getState().mediaFaults.length === 0)
+      await app.saveDraft(someValues({ subject: 'Kite' }));
+  },
+  async edit(app, [record]) {
+    app.startEdit(record);
+    app.removeMedia(record.media[0].id);
+    app.typeAzimuth('first', '10');
+    await addMedia(app);
+    if (app.useDraftStore.getState().mediaFaults.length === 0)
+      await app.saveDraft(someValues({ subject: 'Kite' }));
+  },
+  delete: (app, [record]) => app.deleteRecord(record),
+  'delete all': (app) => app.deleteAllData(),
+  export: (app) => runExport(app),
+};
+
+describe.each(Object.keys(JOBS))('%s', (name) => {
+  test.each([
+    ['fails', false],
+    ['halts', true],
+  ])(
+    'leaves every record whole or gone and no stray file, whichever operation %s',
+    async (_, halts) => {
+      jest.spyOn(console, 'warn').mockImplementation(() => {});
+      const before = await allRecords(await withTwoRecords());
+      const database = phone.database.export();
+      const files = filesOn().map((file) => [
+        path.join(phone.home, file),
+        fs.readFileSync(path.join(phone.home, file)),
+      ]);
+
+      async function attempt(at) {
+        phone.database.close();
+        phone.database = new globalThis.SQL.Database(database.slice());
+        for (const folder of ['cache', 'documents/media'])
+          fs.rmSync(path.join(phone.home, folder), { recursive: true, force: true });
+        fs.mkdirSync(path.join(phone.home, 'documents/media'));
+        for (const [file, bytes] of files) fs.writeFileSync(file, bytes);
+
+        const app = await launchJobs();
+        Object.assign(phone, { operations: [], fault: { at, halts } });
+        const hasFailed = await JOBS[name](app, before).then(
+          () => false,
+          () => true,
+        );
+        await app.idle();
+        if (hasFailed && !halts) expect(exportedFiles()).toEqual([]);
+        const { length } = phone.operations;
+
+        const relaunched = await launchJobs();
+        await relaunched.discardDraft();
+        await relaunched.idle();
+        return { operations: length, records: await allRecords(relaunched) };
+      }
+
+      const clean = await attempt(-1);
+      expect(clean.operations).toBeGreaterThan(5);
+      for (let at = 0; at < clean.operations; at++) {
+        const { records } = await attempt(at);
+        expect([outline(before), outline(clean.records)]).toContainEqual(outline(records));
+        expect(rowsOf('SELECT id FROM bearings')).toHaveLength(records.length);
+        expect(rowsOf('SELECT * FROM pendingDeletions')).toEqual([]);
+        // What a picker left in its own cache folder is the system's to clear.
+        const kept = filesOn().filter((file) => !file.startsWith('cache/ImagePicker'));
+        const media = records.flatMap((record) => record.media);
+        expect(kept).toEqual(media.map((item) => `documents/${item.fileUri}`).sort());
+        for (const item of media)
+          expect(fs.statSync(path.join(phone.home, 'documents', item.fileUri)).size).toBe(
+            item.sizeBytes,
+          );
+      }
+    },
+  );
+});
+
+test('a file that resists deletion is logged, and goes at the next launch', async () => {
+  const app = await withTwoRecords();
+  phone.fault = { name: /^delete .*\.mp4$/ };
+  await app.deleteRecord((await allRecords(app))[0]);
+  expect(rowsOf('SELECT lastError FROM pendingDeletions')).toEqual([
+    { lastError: 'disk I/O error' },
+  ]);
+  expect(filesOn()).toHaveLength(3);
+  await launchJobs();
+  expect(filesOn()).toHaveLength(2);
+});
+
+describe('an export', () => {
+  test('is refused with too little space, before or midway, and leaves no file', async () => {
+    const app = await withTwoRecords();
+    phone.freeBytes = 20_000;
+    await expect(runExport(app)).rejects.toThrow('not enough free space');
+    Object.assign(phone, { freeBytes: null, zipTruncates: true });
+    await expect(runExport(app)).rejects.toThrow('incomplete');
+    expect(exportedFiles()).toEqual([]);
+  });
+
+  test.each([0, 0.4, 0.7])('cancelled at %d of the way leaves no file', async (share) => {
+    const app = await withTwoRecords();
+    const controller = new AbortController();
+    expect(
+      await runExport(app, controller, (done) => done >= share && controller.abort()),
+    ).toBeNull();
+    expect(exportedFiles()).toEqual([]);
+  });
+
+  test('never mixes with another of the same minute, and holds every stored field but no device path', async () => {
+    const { strFromU8, unzipSync } = require('fflate');
+    const app = await withTwoRecords();
+    await (await runExport(app)).share();
+    await app.deleteRecord((await allRecords(app))[0]);
+    await (await runExport(app)).share();
+
+    const [first, second] = phone.shared.map((url) =>
+      unzipSync(new Uint8Array(fs.readFileSync(decodeURIComponent(url.pathname)))),
+    );
+    expect([Object.keys(first).length, Object.keys(second).length]).toEqual([6, 4]);
+    const json = strFromU8(second['observations.json']);
+    const [record] = await allRecords(app);
+    const media = record.media.map((item) => {
+      const fileName = path.basename(item.fileUri);
+      return { ...item, fileName, fileUri: `media/${record.id}/${fileName}`, missing: false };
+    });
+    expect(JSON.parse(json)).toEqual([{ ...record, media }]);
+    expect(json).not.toMatch(/file:|documents/);
+  });
+});

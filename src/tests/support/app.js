@@ -1,0 +1,102 @@
+import { restartProcess } from './process';
+
+/** Launches the real routes, and returns a user who works them by their accessible names. */
+export async function launchApp(initialUrl = '/') {
+  restartProcess();
+  const library = require('expo-router/testing-library');
+  const { act, fireEvent } = library;
+  const { phone } = globalThis;
+  const now = phone.launch === 1 ? Date.parse('2027-01-06T09:30:00+01:00') : Date.now();
+  library.renderRouter('./app', { initialUrl });
+  // Rendering installs a new fake clock.
+  jest.advanceTimersByTime(0);
+  jest.setSystemTime(now);
+  globalThis.closeApp = library.cleanup;
+
+  const last = (name) => library.screen.getAllByLabelText(name).at(-1);
+
+  const user = {
+    taps: 0,
+    fireEvent,
+    get screen() {
+      return library.screen;
+    },
+
+    /** Lets time pass, and lays out any map that has appeared. */
+    async wait(ms = 30, action = () => {}) {
+      await act(async () => void action());
+      await act(() => jest.advanceTimersByTimeAsync(ms));
+      for (let round = 0; round < 3; round++) {
+        for (const map of user.screen.queryAllByTestId('map'))
+          fireEvent(map, 'layout', { nativeEvent: { layout: { width: 360, height: 400 } } });
+        await act(() => jest.advanceTimersByTimeAsync(10));
+      }
+    },
+
+    does: (action) => user.wait(30, action),
+
+    async tap(...names) {
+      for (const name of names) {
+        fireEvent.press(last(name));
+        user.taps++;
+        await user.wait();
+      }
+    },
+
+    async fill(fields) {
+      for (const [name, text] of Object.entries(fields)) {
+        fireEvent.changeText(last(name), text);
+        await user.wait();
+      }
+    },
+
+    field: last,
+    sees: (...texts) => texts.forEach((text) => user.screen.getAllByText(text)),
+    misses: (text) => expect(user.screen.queryAllByText(text)).toHaveLength(0),
+    count: (name) => user.screen.queryAllByLabelText(name).length,
+
+    /** Android answers from a dialog; iOS spins a wheel, then takes "Done". */
+    async pick(name, moment) {
+      await user.tap(name);
+      await user.does(() =>
+        user.screen.getByTestId('picker').props.onValueChange({}, new Date(moment)),
+      );
+      if (user.count('Done')) await user.tap('Done');
+    },
+
+    standAt: (...fix) => user.does(() => phone.sensors.fix(...fix)),
+    point: (...heading) => user.wait(500, () => phone.sensors.heading(...heading)),
+    systemBack: () => user.does(() => require('expo-router').router.back()),
+
+    async leaveAndReturn(awayMs = 1000) {
+      await user.wait(awayMs, () => phone.setAppState('background'));
+      await user.does(() => phone.setAppState('active'));
+    },
+
+    async toBearingStep(coordinates = '46.948000, 7.447400', azimuth = '90') {
+      await user.tap('Bearing capture');
+      await user.fill({ Coordinates: coordinates });
+      await user.tap('Next');
+      await user.fill({ Azimuth: azimuth });
+    },
+
+    async save(subject) {
+      await user.fill({ 'Species or subject': subject });
+      await user.tap('Save');
+    },
+
+    async saveBearing(subject, { coordinates, azimuth, distance = '1000' } = {}) {
+      await user.toBearingStep(coordinates, azimuth);
+      await user.fill({ Distance: distance });
+      await user.tap('Next', 'Continue to form');
+      await user.save(subject);
+    },
+
+    async startQuick() {
+      await user.standAt(46.95, 7.45);
+      await user.tap('Quick capture');
+    },
+  };
+  await user.wait();
+  return user;
+}

@@ -1,0 +1,58 @@
+/** Ends the app as the system would, without warning, and gives the next `require` a fresh process. */
+export function restartProcess() {
+  const { phone } = globalThis;
+  phone.launch++;
+  globalThis.closeApp?.();
+  globalThis.closeApp = undefined;
+  jest.clearAllTimers();
+  jest.resetModules();
+  Object.assign(phone, { isHalted: false, fault: null });
+
+  const { AppState } = require('react-native');
+  const listeners = new Set();
+  AppState.currentState = 'active';
+  AppState.addEventListener = (_, listener) =>
+    listeners.add(listener) && { remove: () => listeners.delete(listener) };
+  phone.setAppState = (state) => {
+    AppState.currentState = state;
+    [...listeners].forEach((listener) => listener(state));
+  };
+}
+
+/** Rows straight from the phone's database. */
+export function rowsOf(sql) {
+  const [result] = globalThis.phone.database.exec(sql);
+  return (result?.values ?? []).map((values) =>
+    Object.fromEntries(values.map((value, index) => [result.columns[index], value])),
+  );
+}
+
+/** The app without its screens. */
+export async function launchJobs() {
+  restartProcess();
+  const app = Object.assign(
+    {},
+    ...[
+      'launch',
+      'startDraft',
+      'endDraft',
+      'editStation',
+      'editRange',
+      'media',
+      'deletion',
+      'exportRecords',
+      'turns',
+    ].map((job) => jest.requireActual(`@/jobs/${job}`)),
+    ...['records', 'listing', 'statistics'].map((repository) =>
+      jest.requireActual(`@/data/repositories/${repository}`),
+    ),
+    require('@/store/draftStore'),
+  );
+  app.idle = async () => {
+    await jest.advanceTimersByTimeAsync(1);
+    await app.inTurn(() => {});
+  };
+  await app.launch();
+  await app.idle();
+  return app;
+}

@@ -1,0 +1,98 @@
+const fs = require('node:fs');
+
+const { newPhone } = require('./phone');
+
+// Every launch loads the testing library anew, so the harness cleans up itself.
+process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+
+jest.mock('../../../node_modules/expo-sqlite/build/ExpoSQLite', () => require('./standIns/sqlite'));
+jest.mock('../../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
+  registerDatabaseForDevToolsAsync() {},
+  unregisterDatabaseForDevToolsAsync() {},
+}));
+jest.mock('expo-file-system', () => require('./standIns/fileSystem'));
+jest.mock('react-native-zip-archive', () => require('./standIns/zip'));
+jest.mock('expo-location', () => require('./standIns/location'));
+jest.mock('react-native-maps', () => require('./standIns/maps'));
+jest.mock('expo-image-picker', () => require('./standIns/media').picker);
+jest.mock('expo-audio', () => require('./standIns/media').audio(require('react')));
+jest.mock('expo-video', () => require('./standIns/media').videoPlayer(require('react')));
+jest.mock('expo-image', () => ({ Image: 'ExpoImage' }));
+jest.mock('@expo/vector-icons/Ionicons', () => 'Icon');
+jest.mock('@expo/ui/community/datetime-picker', () => ({
+  DateTimePicker: (props) =>
+    require('react').createElement('DateTimePicker', { ...props, testID: 'picker' }),
+}));
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (array) => require('node:crypto').randomFillSync(array),
+}));
+jest.mock('expo-haptics', () => ({
+  ImpactFeedbackStyle: {},
+  impactAsync: async () => globalThis.phone.haptics++,
+}));
+jest.mock('expo-clipboard', () => ({
+  setStringAsync: async (text) => Boolean((globalThis.phone.clipboard = text)),
+}));
+jest.mock('expo-sharing', () => ({
+  shareAsync: async (uri) => void globalThis.phone.shared.push(new URL(uri)),
+}));
+jest.mock('expo-constants', () => ({
+  expoConfig: {
+    extra: { hasMapKey: { android: globalThis.phone.hasMapKey, ios: globalThis.phone.hasMapKey } },
+  },
+}));
+
+jest.mock('expo-sensors', () => {
+  const sensor = (name) => {
+    const listeners = new Set();
+    globalThis.phone.sensors = {
+      ...globalThis.phone.sensors,
+      [name]: (vector) => listeners.forEach((listener) => listener(vector)),
+    };
+    return {
+      setUpdateInterval() {},
+      addListener: (listener) =>
+        listeners.add(listener) && { remove: () => listeners.delete(listener) },
+    };
+  };
+  return { Accelerometer: sensor('gravity'), Magnetometer: sensor('field') };
+});
+
+jest.mock('@react-native-community/netinfo', () => {
+  let probes = true;
+  return {
+    configure: ({ reachabilityShouldRun }) => (probes = reachabilityShouldRun()),
+    addEventListener(listener) {
+      if (probes) throw new Error('netinfo would call a Google address');
+      listener({ isConnected: globalThis.phone.isOnline });
+      return () => {};
+    },
+  };
+});
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 360, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(600),
+    measureFirstChildLayout: box(600),
+    measureItemLayout: box(80),
+  };
+});
+
+beforeAll(async () => {
+  globalThis.SQL = await require('sql.js')();
+});
+
+beforeEach(() => {
+  globalThis.phone = newPhone();
+  jest.useFakeTimers({ now: Date.parse('2027-01-06T09:30:00+01:00') });
+});
+
+afterEach(() => {
+  globalThis.closeApp?.();
+  jest.clearAllTimers();
+  globalThis.phone.database?.close();
+  fs.rmSync(globalThis.phone.home, { recursive: true });
+});
