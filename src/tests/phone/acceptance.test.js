@@ -162,7 +162,7 @@ test('8. Export', async () => {
   await user.tap('Create ZIP');
 
   const [archive] = phone.shared;
-  expect(archive.pathname).toMatch(/\/observations-\d{8}-\d{4}\.zip$/);
+  expect(path.basename(archive.pathname)).toBe('observations-20270106-0930.zip');
   const entries = unzipSync(new Uint8Array(fs.readFileSync(decodeURIComponent(archive.pathname))));
   const media = rowsOf('SELECT * FROM media').map((row) => [
     `media/${row.observationId}/${path.basename(row.fileUri)}`,
