@@ -46,7 +46,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/tests/**', 'e2e/**', 'plugins/**', 'scripts/**', '*.js'],
+    files: ['src/tests/**', 'e2e/**', 'bench/**', 'plugins/**', 'scripts/**', '*.js'],
     languageOptions: { globals: { ...globals.node, ...globals.jest, phone: 'readonly' } },
   },
 ]);

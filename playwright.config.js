@@ -21,6 +21,7 @@ module.exports = defineConfig({
     viewport: { width: 390, height: 844 },
     timezoneId: 'Europe/Zurich',
     actionTimeout: 10_000,
+    screenshot: 'only-on-failure',
     geolocation: { latitude: 46.948, longitude: 7.4474, accuracy: 5 },
     permissions: [
       'geolocation',
@@ -36,13 +37,13 @@ module.exports = defineConfig({
       args: [
         '--use-fake-device-for-media-stream',
         '--disable-quic',
-        '--enable-precise-memory-info',
       ],
     },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', fullyParallel: true },
-    { name: 'screenshots', testDir: 'scripts', testMatch: 'screenshots.js' },
+    { name: 'bench', testDir: 'bench', testMatch: '*.bench.js', timeout: 1_200_000, workers: 1 },
+{ name: 'screenshots', testDir: 'scripts', testMatch: 'screenshots.js' },
   ],
   webServer: {
     command: `serve dist --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${PORT}`,

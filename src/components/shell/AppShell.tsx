@@ -9,6 +9,7 @@ import { system } from '@/services/system/system';
 import { MAX_WIDTH_PX, palettes } from '@/theme';
 
 import { ResumeOffer } from '../draft/ResumeOffer';
+import { covering } from './covering';
 
 export function AppShell() {
   const { isReady, error, retry } = useLaunch();
@@ -16,7 +17,7 @@ export function AppShell() {
     <GestureHandlerRootView style={styles.window}>
       <StatusBar style="dark" />
       <View style={styles.app}>
-        {isReady && <Stack screenOptions={{ headerShown: false }} />}
+        {isReady && <Stack screenLayout={covering.screenLayout} screenOptions={{ headerShown: false, presentation: covering.presentation }} />}
         {isReady && <ResumeOffer />}
         {error !== undefined && (
           <Page title="Bird Observation Bearing">

@@ -1,3 +1,5 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+
 import { NextStep, Page } from '@/components/ui';
 
 import { leavePage, openCapture } from './navigation';
@@ -12,6 +14,17 @@ export function LoadFailure({ error, retry }: LoadFailureProps) {
       text={error}
       title="This could not be loaded"
     />
+  );
+}
+
+export function Crashed({ error, retry }: ErrorBoundaryProps) {
+  return (
+    <Page title="Something went wrong">
+      <LoadFailure
+        error={`Your records and what you were entering are kept.\n\n${error.message}`}
+        retry={() => void retry()}
+      />
+    </Page>
   );
 }
 

@@ -4,6 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Txt, type IconName } from '@/components/ui';
 import { palettes, space } from '@/theme';
 
+import { covering } from './covering';
+
 const TABS: { name: string; title: string; icon: IconName }[] = [
   { name: 'index', title: 'Capture', icon: 'compass-outline' },
   { name: 'observations', title: 'Observations', icon: 'list-outline' },
@@ -16,6 +18,7 @@ export function TabShell() {
   const { card, border } = palettes.light;
   return (
     <Tabs
+      screenLayout={covering.screenLayout}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',

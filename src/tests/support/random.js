@@ -15,10 +15,14 @@ export const anyLv95 = fc.record({
   n: spread(1_075_000, 1_296_000),
 });
 
+/** Gives up to `count` seeded numbers between 0 and 1. */
+export function uniforms(seed, count) {
+  const steps = fc.sample(fc.noBias(fc.integer({ min: 1, max: 2 ** 30 })), { seed, numRuns: count });
+  return () => steps.pop() / (2 ** 30 + 1);
+}
+
 /** Seeded standard normal numbers. */
 export function normals(seed, count) {
-  const uniform = fc
-    .sample(fc.noBias(fc.integer({ min: 1, max: 2 ** 30 })), { seed, numRuns: 2 * count })
-    .map((value) => value / 2 ** 30);
-  return () => Math.sqrt(-2 * Math.log(uniform.pop())) * Math.cos(2 * Math.PI * uniform.pop());
+  const uniform = uniforms(seed, 2 * count);
+  return () => Math.sqrt(-2 * Math.log(uniform())) * Math.cos(2 * Math.PI * uniform());
 }

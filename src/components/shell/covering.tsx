@@ -1,0 +1,3 @@
+import type { Covering } from './covering.types';
+
+export const covering: Covering = { presentation: 'card' };
