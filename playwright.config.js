@@ -34,16 +34,13 @@ module.exports = defineConfig({
     ],
     launchOptions: {
       executablePath: chromium,
-      args: [
-        '--use-fake-device-for-media-stream',
-        '--disable-quic',
-      ],
+      args: ['--use-fake-device-for-media-stream', '--disable-quic'],
     },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', fullyParallel: true },
     { name: 'bench', testDir: 'bench', testMatch: '*.bench.js', timeout: 1_200_000, workers: 1 },
-{ name: 'screenshots', testDir: 'scripts', testMatch: 'screenshots.js' },
+    { name: 'screenshots', testDir: 'scripts', testMatch: 'screenshots.js' },
   ],
   webServer: {
     command: `serve dist --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${PORT}`,

@@ -4,12 +4,14 @@ import { archiveName, entryNameOf, estimateBytes, recordJson } from '@/domain/ex
 import { formatBytes, KIND_NAMES } from '@/domain/media/media';
 import { formatStamp } from '@/domain/observation/time';
 import { archives } from '@/services/files/archives';
-import type { ArchiveEntry } from '@/services/files/files.types';
+import type { ArchiveFile, ArchiveWriter } from '@/services/files/files.types';
 import { mediaFiles } from '@/services/files/mediaFiles';
 import { newUuid } from '@/services/ids';
 
 import { inTurn, tidy } from './turns';
 
+const JSON_NAME = 'observations.json';
+const CSV_NAME = 'observations.csv';
 const BATCH_SIZE = 250;
 /** Of the progress bar, what reading the records takes. */
 const READING_SHARE = 0.2;
@@ -20,13 +22,15 @@ export type ExportResult = { name: string; missing: string[]; share(): Promise<v
 export const estimateExport = async (ids: string[]) =>
   estimateBytes(ids.length, await readMediaBytes(ids));
 
-async function collectEntries(ids: string[], { signal, onProgress }: ExportOptions) {
-  const json: string[] = [];
-  const csv = [csvHeader()];
-  const files: ArchiveEntry[] = [];
+/** Writes the JSON and the CSV. Resolves to the media files that are there, and words for those that are not. */
+async function writeRecords(ids: string[], archive: ArchiveWriter, options: ExportOptions) {
+  const files: ArchiveFile[] = [];
   const missing = new Map<string, string>();
+  let separator = '';
+  archive.append(JSON_NAME, '[\n');
+  archive.append(CSV_NAME, csvHeader());
 
-  for (let start = 0; start < ids.length && !signal.aborted; start += BATCH_SIZE) {
+  for (let start = 0; start < ids.length && !options.signal.aborted; start += BATCH_SIZE) {
     const records = await readRecords(ids.slice(start, start + BATCH_SIZE));
     if (records.length === 0) continue;
     for (const { subject, observedAt, media } of records) {
@@ -40,19 +44,15 @@ async function collectEntries(ids: string[], { signal, onProgress }: ExportOptio
         else files.push({ name: entryNameOf(item), path: item.fileUri, sizeBytes });
       }
     }
-    json.push(
-      (json.length > 0 ? ',\n' : '') +
-        records.map((record) => recordJson(record, missing)).join(',\n'),
-    );
-    csv.push(csvRows(records));
-    onProgress((READING_SHARE * start) / ids.length);
+    const json = records.map((record) => recordJson(record, missing));
+    archive.append(JSON_NAME, separator + json.join(',\n'));
+    archive.append(CSV_NAME, csvRows(records));
+    separator = ',\n';
+    options.onProgress((READING_SHARE * start) / ids.length);
   }
 
-  const texts = [
-    { name: 'observations.json', text: ['[\n', ...json, '\n]\n'] },
-    { name: 'observations.csv', text: csv },
-  ];
-  return { entries: [...texts, ...files], missing: [...missing.values()] };
+  archive.append(JSON_NAME, '\n]\n');
+  return { files, missing: [...missing.values()] };
 }
 
 async function ensureSpace(neededBytes: number) {
@@ -69,13 +69,14 @@ export const exportRecords = (ids: string[], options: ExportOptions) =>
   inTurn(async (): Promise<ExportResult | null> => {
     const { signal } = options;
     await ensureSpace((await estimateExport(ids)) * archives.spaceFactor);
-    const { entries, missing } = await collectEntries(ids, options);
     const folder = newUuid();
     const name = archiveName(new Date());
     const onProgress = (share: number) =>
       options.onProgress(READING_SHARE + share * (1 - READING_SHARE));
     try {
-      await archives.create({ folder, name, entries, signal, onProgress });
+      const archive = archives.begin({ folder, name, signal, onProgress });
+      const { files, missing } = await writeRecords(ids, archive, options);
+      await archive.finish(files);
       if (signal.aborted) throw new Error('Cancelled');
       return { name, missing, share: () => archives.share(folder, name) };
     } catch (error) {

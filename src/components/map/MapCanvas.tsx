@@ -1,12 +1,12 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffectEvent, useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { Badge, RoundButton, Stack } from '@/components/ui';
 import type { MapScale } from '@/domain/bearing/assumptions';
 import type { LatLon } from '@/domain/geo';
 import { fitted, metresPerPx, zoomed } from '@/domain/map/camera';
-import type { MapMarker, MapShapes, Size, Viewport } from '@/domain/map/map.types';
+import type { Framing, MapMarker, MapShapes, Size, Viewport } from '@/domain/map/map.types';
 import { extentOf } from '@/domain/map/shapes';
 import { useOffline } from '@/hooks/useOffline';
 import { corner, PaletteContext, palettes, space } from '@/theme';
@@ -17,11 +17,11 @@ import type { RendererProps } from './map.types';
 import { tileMap } from './tileMap';
 
 /** The camera fits the points whenever the key changes, and is the user's in between. */
-export type Frame = { key: string; points: LatLon[]; zoom?: number };
+export type Frame = Framing & { key: string };
 
 type MapCanvasProps = MapShapes & {
-  /** By default, all the shapes. */
-  frame?: Frame;
+  /** By default, all the shapes. While it is null, the map waits. */
+  frame?: Frame | null;
   /** By default it fills its parent. */
   height?: number;
   isInteractive?: boolean;
@@ -52,11 +52,14 @@ export function MapCanvas(props: MapCanvasProps) {
   const [size, setSize] = useState<Size | null>(null);
   const [framed, setFramed] = useState<{ key: string; view: Viewport } | null>(null);
 
-  const frame = props.frame ?? {
-    key: JSON.stringify([markers, areas, size]),
-    points: extentOf(props),
-  };
-  if (size && framed?.key !== frame.key) {
+  const frame: Frame | null =
+    props.frame === undefined
+      ? {
+          key: JSON.stringify([markers, areas, size]),
+          points: extentOf(props),
+        }
+      : props.frame;
+  if (size && frame && framed?.key !== frame.key) {
     const camera = fitted(frame.points, size);
     setFramed({ key: frame.key, view: { ...camera, zoom: frame.zoom ?? camera.zoom, ...size } });
   }
@@ -65,7 +68,8 @@ export function MapCanvas(props: MapCanvasProps) {
     setFramed((from) => from && { ...from, view: { ...from.view, ...change(from.view) } });
 
   const reportView = useEffectEvent((settled: Viewport) => props.onViewChange?.(settled));
-  useEffect(() => {
+  // Before the paint, so that no frame shows the shapes of the view before.
+  useLayoutEffect(() => {
     if (view && !isMoving) reportView(view);
   }, [view, isMoving]);
 

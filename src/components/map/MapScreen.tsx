@@ -1,13 +1,12 @@
 import { useMemo, useState } from 'react';
 
 import { Page, RoundButton, Row, Stack } from '@/components/ui';
-import { recordShapes } from '@/domain/map/clusters';
 import type { MapMarker, Viewport } from '@/domain/map/map.types';
+import { recordShapes } from '@/domain/map/recordShapes';
 import { markerAt } from '@/domain/map/shapes';
 import { ANY_DATE } from '@/domain/observation/observation.types';
 import { countOf, glanceOf } from '@/domain/observation/record';
 import { useRecord, useRecordIndex, useSummaries } from '@/hooks/useRecords';
-import { useGps } from '@/hooks/useSensors';
 import { useRecordsStore } from '@/store/recordsStore';
 
 import { DateFilter } from '../observation/DateFilter';
@@ -15,19 +14,17 @@ import { ObservationRow } from '../observation/ObservationRow';
 import { AccessNotice, FixNotice } from '../position/GpsNotices';
 import { LoadFailure } from '../shell/Fallbacks';
 import { openRecord } from '../shell/navigation';
-import { MapCanvas, type Frame } from './MapCanvas';
+import { MapCanvas } from './MapCanvas';
 import { SameSpotSheet } from './SameSpotSheet';
-
-/** What the camera was last asked to show; all the records if nothing. */
-type Request = { turn: number } & ({ frame?: Omit<Frame, 'key'> } | { me: true });
+import { useMapFrame } from './useMapFrame';
 
 export function MapScreen() {
   const [range, setRange] = useState(ANY_DATE);
-  const [request, setRequest] = useState<Request>({ turn: 0 });
   const [view, setView] = useState<Viewport | null>(null);
   const [selectedId, setSelectedId] = useState('');
   const [sameSpot, setSameSpot] = useState<number[] | null>(null);
-  const turn = request.turn + 1;
+  const { data: index, error, retry } = useRecordIndex(range);
+  const { frame, isLocating, fix, show } = useMapFrame(index);
 
   const focus = useRecordsStore((state) => state.mapFocus);
   const [shownFocus, setShownFocus] = useState<typeof focus>(null);
@@ -35,10 +32,9 @@ export function MapScreen() {
     setShownFocus(focus);
     setRange(ANY_DATE);
     setSelectedId(focus?.id ?? '');
-    setRequest({ turn, frame: focus ?? undefined });
+    show(focus ?? 'all');
   }
 
-  const { data: index, error, retry } = useRecordIndex(range);
   const { clusters, seqs } = useMemo(
     () => (index && view ? index.inView(view) : { clusters: [], seqs: [] }),
     [index, view],
@@ -51,26 +47,18 @@ export function MapScreen() {
     selectedId,
   );
 
-  const isLocating = 'me' in request;
-  const gps = useGps(isLocating);
-  const fix = isLocating ? gps.fix : null;
-  const asked = fix ? { points: [fix] } : 'frame' in request ? request.frame : undefined;
-  const frame: Frame = asked
-    ? { ...asked, key: `${request.turn} ${fix?.sinceWake}` }
-    : { points: index?.extent ?? [], key: `all ${index?.key}` };
-
   function onMarkerPress(marker: MapMarker) {
     if (marker.kind === 'target') setSelectedId(marker.id);
-    const opened = marker.kind === 'cluster' && index?.open(marker);
+    const opened = marker.kind === 'cluster' && view && index?.open(marker, view);
     if (!opened) return;
     if ('seqs' in opened) setSameSpot(opened.seqs);
-    else setRequest({ turn, frame: opened });
+    else show(opened);
   }
 
   function onRange(next: typeof range) {
     setRange(next);
     setSelectedId('');
-    setRequest({ turn });
+    show('all');
   }
 
   return (
@@ -84,13 +72,7 @@ export function MapScreen() {
       {isLocating && <AccessNotice />}
       {isLocating && <FixNotice />}
       <MapCanvas
-        buttons={
-          <RoundButton
-            icon="locate"
-            name="Locate me"
-            onPress={() => setRequest({ turn, me: true })}
-          />
-        }
+        buttons={<RoundButton icon="locate" name="Locate me" onPress={() => show('me')} />}
         frame={frame}
         isInteractive
         lines={shapes.lines}

@@ -29,6 +29,7 @@ export function ObservationList({
     <FlashList
       ref={list}
       data={rows}
+      drawDistance={250}
       extraData={selection}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -37,6 +38,8 @@ export function ObservationList({
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
+      // A screenful in one pass, instead of two rows at a time.
+      overrideProps={{ initialDrawBatchSize: 10 }}
       renderItem={({ item }) => (
         <View style={styles.item}>
           <ObservationRow isSelected={selection?.has(item.id)} onPress={onPress} row={item} />

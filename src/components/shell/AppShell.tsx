@@ -17,7 +17,12 @@ export function AppShell() {
     <GestureHandlerRootView style={styles.window}>
       <StatusBar style="dark" />
       <View style={styles.app}>
-        {isReady && <Stack screenLayout={covering.screenLayout} screenOptions={{ headerShown: false, presentation: covering.presentation }} />}
+        {isReady && (
+          <Stack
+            screenLayout={covering.screenLayout}
+            screenOptions={{ headerShown: false, presentation: covering.presentation }}
+          />
+        )}
         {isReady && <ResumeOffer />}
         {error !== undefined && (
           <Page title="Bird Observation Bearing">

@@ -1,4 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { useDeferredValue } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Txt, type IconName } from '@/components/ui';
@@ -16,11 +17,14 @@ const TABS: { name: string; title: string; icon: IconName }[] = [
 export function TabShell() {
   const { bottom } = useSafeAreaInsets();
   const { card, border } = palettes.light;
+  // The other tabs are built in the background once the first has shown. They load nothing until opened.
+  const isFirstRender = useDeferredValue(false, true);
   return (
     <Tabs
       screenLayout={covering.screenLayout}
       screenOptions={{
         headerShown: false,
+        lazy: isFirstRender,
         tabBarLabelPosition: 'below-icon',
         // Four labels share 360 px; the system's own bars do not scale theirs either.
         tabBarLabel: ({ focused, children }) => (

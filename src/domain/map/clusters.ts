@@ -2,29 +2,39 @@ import Supercluster from 'supercluster';
 
 import type { LatLon } from '../geo';
 import type { RecordGlance } from '../observation/observation.types';
-import { countOf, positionOf } from '../observation/record';
-import { boundsOf, MAX_ZOOM } from './camera';
-import type { MapMarker, MapShapes, Viewport } from './map.types';
+import { countOf } from '../observation/record';
+import { boundsOf, fitted, MAX_ZOOM } from './camera';
+import type { Framing, MapMarker, Viewport } from './map.types';
+import { observerPointOf } from './recordShapes';
 
 export type RecordPoint = LatLon & { seq: number };
 
 const CLUSTER_RADIUS_PX = 44;
+const WORLD: [number, number, number, number] = [-180, -90, 180, 90];
 /** So few are all drawn, which keeps a line in view when only its observer is. */
 export const DRAW_ALL_UP_TO = 80;
 
-/** `few` are the records themselves if they are few, so that their observers are framed too. */
-export function indexRecords(points: RecordPoint[], few: RecordGlance[]) {
-  const index = new Supercluster<{ seq: number }>({
+const levelOf = (view: Viewport) => Math.min(MAX_ZOOM, Math.round(view.zoom));
+
+/** For one zoom level only: building them all takes ten times as long, and most are never seen. */
+const clustered = (points: RecordPoint[], level: number) =>
+  new Supercluster<RecordPoint>({
     radius: CLUSTER_RADIUS_PX,
     extent: 256,
-    maxZoom: MAX_ZOOM,
+    minZoom: level,
+    maxZoom: level,
   }).load(
-    points.map(({ seq, lat, lon }) => ({
+    points.map((point) => ({
       type: 'Feature',
-      properties: { seq },
-      geometry: { type: 'Point', coordinates: [lon, lat] },
+      properties: point,
+      geometry: { type: 'Point', coordinates: [point.lon, point.lat] },
     })),
   );
+
+/** `few` are the records themselves if they are few, so that their observers are framed too. */
+export function indexRecords(points: RecordPoint[], few: RecordGlance[]) {
+  const levels: Supercluster<RecordPoint>[] = [];
+  const indexAt = (level: number) => (levels[level] ??= clustered(points, level));
 
   return {
     count: points.length,
@@ -35,9 +45,9 @@ export function indexRecords(points: RecordPoint[], few: RecordGlance[]) {
     /** The clusters in view, and the rows of the records that stand alone. */
     inView(view: Viewport) {
       const { west, south, east, north } = boundsOf(view, CLUSTER_RADIUS_PX);
-      const features = index.getClusters(
-        points.length <= DRAW_ALL_UP_TO ? [-180, -90, 180, 90] : [west, south, east, north],
-        Math.min(MAX_ZOOM, Math.round(view.zoom)),
+      const features = indexAt(levelOf(view)).getClusters(
+        points.length <= DRAW_ALL_UP_TO ? WORLD : [west, south, east, north],
+        levelOf(view),
       );
       const clusters: MapMarker[] = [];
       const seqs: number[] = [];
@@ -57,49 +67,19 @@ export function indexRecords(points: RecordPoint[], few: RecordGlance[]) {
       return { clusters, seqs };
     },
 
-    /** The view in which a cluster falls apart, or its rows if they share one spot. */
-    open(cluster: MapMarker): { zoom: number; points: LatLon[] } | { seqs: number[] } {
-      const zoom = index.getClusterExpansionZoom(Number(cluster.id));
-      if (zoom <= MAX_ZOOM) return { zoom, points: [cluster.at] };
-      return {
-        seqs: index.getLeaves(Number(cluster.id), Infinity).map((leaf) => leaf.properties.seq),
-      };
+    /** A closer view of a cluster's records, or their rows if no zoom can part them. */
+    open(cluster: MapMarker, view: Viewport): Framing | { seqs: number[] } {
+      const members = indexAt(levelOf(view))
+        .getLeaves(Number(cluster.id), Infinity)
+        .map((leaf) => leaf.properties);
+      const canPart =
+        levelOf(view) < MAX_ZOOM &&
+        clustered(members, MAX_ZOOM).getClusters(WORLD, MAX_ZOOM).length > 1;
+      return canPart
+        ? { points: members, zoom: Math.max(levelOf(view) + 1, fitted(members, view).zoom) }
+        : { seqs: members.map((member) => member.seq) };
     },
   };
 }
 
-const observerPointOf = ({ observerLat: lat, observerLon: lon }: RecordGlance): LatLon | null =>
-  lat === null || lon === null ? null : { lat, lon };
-
-/** A record's marker has the record's id. */
-export function recordShapes(
-  records: RecordGlance[],
-  selectedId: string,
-): Required<Omit<MapShapes, 'areas'>> {
-  const bearings = records.flatMap((record) => {
-    const observer = observerPointOf(record);
-    return observer ? [{ record, observer }] : [];
-  });
-  return {
-    markers: [
-      ...bearings.map(({ record, observer }): MapMarker => ({
-        id: `${record.id} observer`,
-        kind: 'observer',
-        at: observer,
-        name: `Observer of ${record.subject}`,
-      })),
-      ...records.map((record): MapMarker => ({
-        id: record.id,
-        kind: 'target',
-        at: positionOf(record),
-        name: record.subject,
-        isSelected: record.id === selectedId,
-      })),
-    ],
-    lines: bearings.map(({ record, observer }) => ({
-      id: `${record.id} line`,
-      kind: 'measure',
-      points: [observer, positionOf(record)],
-    })),
-  };
-}
+export type RecordIndex = ReturnType<typeof indexRecords>;

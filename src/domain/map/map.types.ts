@@ -18,3 +18,5 @@ export type Pixel = { x: number; y: number };
 /** Web Mercator; at zoom 0 the world is 256 px wide, as on Google's map. */
 export type Camera = LatLon & { zoom: number };
 export type Viewport = Camera & Size;
+/** What a camera is to show; without a zoom, as closely as the points fit. */
+export type Framing = { points: LatLon[]; zoom?: number };

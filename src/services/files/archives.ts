@@ -2,30 +2,12 @@ import { shareAsync } from 'expo-sharing';
 import { BEST_SPEED, cancel, listContents, subscribe, zip } from 'react-native-zip-archive';
 
 import { cacheFile, cacheFolder, documentFile, removeIfPresent, withFolder } from './disk';
-import type { ArchiveRequest, Archives } from './files.types';
+import type { ArchiveRequest, Archives, ArchiveWriter } from './files.types';
 
 const EXPORTS = 'exports';
 
 const plainPath = (uri: string) =>
   decodeURIComponent(uri.replace(/^file:\/\//, '')).replace(/\/$/, '');
-
-/** The library keeps folders only when it zips a folder, so the tree is laid out first. Resolves to each file's size. */
-async function stage({ folder, entries, signal, onProgress }: ArchiveRequest) {
-  const sizes = new Map<string, number>();
-  for (const entry of entries) {
-    if (signal.aborted) throw new Error('Cancelled');
-    const file = withFolder(cacheFile(EXPORTS, folder, 'stage', entry.name));
-    if ('text' in entry) {
-      file.create();
-      for (const part of entry.text) file.write(part, { append: true });
-    } else {
-      await documentFile(entry.path).copy(file);
-    }
-    sizes.set(entry.name, 'text' in entry ? file.size : entry.sizeBytes);
-    onProgress(sizes.size / entries.length / 2);
-  }
-  return sizes;
-}
 
 async function zipFolder(source: string, target: string, { signal, onProgress }: ArchiveRequest) {
   if (signal.aborted) throw new Error('Cancelled');
@@ -41,21 +23,43 @@ async function zipFolder(source: string, target: string, { signal, onProgress }:
   }
 }
 
+/** The library keeps folders only when it zips a folder, so the tree is laid out first. */
+function begin(request: ArchiveRequest): ArchiveWriter {
+  const { folder, signal, onProgress } = request;
+  const stage = cacheFolder(EXPORTS, folder, 'stage');
+  const staged = (name: string) => withFolder(cacheFile(EXPORTS, folder, 'stage', name));
+  const sizes = new Map<string, number>();
+
+  return {
+    append(name, text) {
+      const file = staged(name);
+      if (!sizes.has(name)) file.create();
+      file.write(text, { append: true });
+      sizes.set(name, file.size);
+    },
+
+    async finish(files) {
+      for (const [index, { name, path, sizeBytes }] of files.entries()) {
+        if (signal.aborted) throw new Error('Cancelled');
+        await documentFile(path).copy(staged(name));
+        sizes.set(name, sizeBytes);
+        onProgress((index + 1) / files.length / 2);
+      }
+      const target = plainPath(cacheFile(EXPORTS, folder, request.name).uri);
+      await zipFolder(plainPath(stage.uri), target, request);
+
+      // iOS can report success on a full disk.
+      const written = new Map((await listContents(target)).map(({ path, size }) => [path, size]));
+      if ([...sizes].some(([name, size]) => written.get(name) !== size))
+        throw new Error('The archive came out incomplete.');
+      removeIfPresent(stage);
+    },
+  };
+}
+
 export const archives: Archives = {
   spaceFactor: 2,
-
-  async create(request) {
-    const sizes = await stage(request);
-    const staged = cacheFolder(EXPORTS, request.folder, 'stage');
-    const target = plainPath(cacheFile(EXPORTS, request.folder, request.name).uri);
-    await zipFolder(plainPath(staged.uri), target, request);
-
-    // iOS can report success on a full disk.
-    const written = new Map((await listContents(target)).map((entry) => [entry.path, entry.size]));
-    if ([...sizes].some(([name, size]) => written.get(name) !== size))
-      throw new Error('The archive came out incomplete.');
-    removeIfPresent(staged);
-  },
+  begin,
 
   share: (folder, name) =>
     shareAsync(cacheFile(EXPORTS, folder, name).uri, {

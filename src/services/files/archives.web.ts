@@ -1,6 +1,6 @@
 import { makeZip } from 'client-zip';
 
-import type { ArchiveRequest, Archives } from './files.types';
+import type { ArchiveFile, ArchiveRequest, Archives, ArchiveWriter } from './files.types';
 import { readFile, removeEntry, writeFile } from './opfs.web';
 
 const EXPORTS = 'exports';
@@ -11,31 +11,29 @@ async function existingFile(path: string) {
   return file;
 }
 
-/** Hands over one file at a time, as a stream. */
-function inputsOf({
-  entries,
-  onProgress,
-}: ArchiveRequest): AsyncIterable<{ name: string; input: Blob }> {
-  return (async function* () {
-    for (const [index, entry] of entries.entries()) {
-      onProgress(index / entries.length);
-      yield {
-        name: entry.name,
-        input: 'text' in entry ? new Blob(entry.text) : await existingFile(entry.path),
-      };
+function begin({ folder, name, signal, onProgress }: ArchiveRequest): ArchiveWriter {
+  // The browser holds blobs outside the page's memory.
+  const texts: Record<string, Blob[]> = {};
+
+  /** Hands over one file at a time, as a stream. */
+  async function* inputs(files: ArchiveFile[]) {
+    for (const [entry, parts] of Object.entries(texts))
+      yield { name: entry, input: new Blob(parts) };
+    for (const [index, file] of files.entries()) {
+      onProgress(index / files.length);
+      yield { name: file.name, input: await existingFile(file.path) };
     }
-  })();
+  }
+
+  return {
+    append: (entry, text) => void (texts[entry] ??= []).push(new Blob([text])),
+    finish: (files) => writeFile(`${EXPORTS}/${folder}/${name}`, makeZip(inputs(files)), signal),
+  };
 }
 
 export const archives: Archives = {
   spaceFactor: 1,
-
-  create: (request) =>
-    writeFile(
-      `${EXPORTS}/${request.folder}/${request.name}`,
-      makeZip(inputsOf(request)),
-      request.signal,
-    ),
+  begin,
 
   async share(folder, name) {
     const link = document.createElement('a');

@@ -13,23 +13,26 @@ export type MediaFiles = {
   freeBytes(): Promise<number | null>;
 };
 
-export type ArchiveEntry = { name: string } & (
-  { text: string[] } | { path: string; sizeBytes: number }
-);
+export type ArchiveFile = { name: string; path: string; sizeBytes: number };
 
 export type ArchiveRequest = {
   /** New for every export, so that two never mix. */
   folder: string;
   name: string;
-  entries: ArchiveEntry[];
   signal: AbortSignal;
   onProgress(share: number): void;
+};
+
+export type ArchiveWriter = {
+  /** Adds to the end of a text file, which so never lies whole in JavaScript's memory. */
+  append(name: string, text: string): void;
+  finish(files: ArchiveFile[]): Promise<void>;
 };
 
 export type Archives = {
   /** How many times the content's size must be free while an archive is made. */
   spaceFactor: number;
-  create(request: ArchiveRequest): Promise<void>;
+  begin(request: ArchiveRequest): ArchiveWriter;
   share(folder: string, name: string): Promise<void>;
   /** One export's folder, or all of them. */
   remove(folder?: string): Promise<void>;

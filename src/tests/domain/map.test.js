@@ -1,3 +1,5 @@
+import * as fc from 'fast-check';
+
 import { courseBetween, projectTarget } from '@/domain/geo';
 import { fitted, toPixel, toPoint, zoomed } from '@/domain/map/camera';
 import { indexRecords } from '@/domain/map/clusters';
@@ -64,6 +66,34 @@ test('of 10,000 records few are mounted at any zoom, and those at one spot can a
     const { clusters, seqs } = index.inView({ ...BERN, zoom, ...SIZE });
     expect(clusters.length + 3 * seqs.length).toBeLessThan(400);
   }
-  const [stack] = index.inView({ ...BERN, zoom: 20, ...SIZE }).clusters;
-  expect(index.open(stack).seqs).toHaveLength(30);
+  const view = { ...BERN, zoom: 20, ...SIZE };
+  expect(index.open(index.inView(view).clusters[0], view).seqs).toHaveLength(30);
+});
+
+test('tapping clusters reaches every record, however close they lie', () => {
+  const offset = fc.tuple(spread(0, 360), fc.integer({ min: -3, max: 6 }));
+  holds(fc.array(offset, { minLength: 2, maxLength: 12 }), (offsets) => {
+    const points = offsets.map(([deg, power], seq) => ({
+      seq,
+      ...projectTarget(BERN, deg, 10 ** power),
+    }));
+    const index = indexRecords(points, []);
+    const reached = new Set();
+    const opened = new Set();
+    function explore(view) {
+      const { clusters, seqs } = index.inView(view);
+      seqs.forEach((seq) => reached.add(seq));
+      for (const cluster of clusters.filter(({ id }) => !opened.has(id))) {
+        opened.add(cluster.id);
+        const next = index.open(cluster, view);
+        if (next.seqs) next.seqs.forEach((seq) => reached.add(seq));
+        else {
+          expect(next.zoom).toBeGreaterThan(view.zoom);
+          explore({ ...view, ...fitted(next.points, view), zoom: next.zoom });
+        }
+      }
+    }
+    explore({ ...fitted(points, SIZE), ...SIZE });
+    expect(reached.size).toBe(points.length);
+  });
 });

@@ -17,7 +17,10 @@ export const anyLv95 = fc.record({
 
 /** Gives up to `count` seeded numbers between 0 and 1. */
 export function uniforms(seed, count) {
-  const steps = fc.sample(fc.noBias(fc.integer({ min: 1, max: 2 ** 30 })), { seed, numRuns: count });
+  const steps = fc.sample(fc.noBias(fc.integer({ min: 1, max: 2 ** 30 })), {
+    seed,
+    numRuns: count,
+  });
   return () => steps.pop() / (2 ** 30 + 1);
 }
 
