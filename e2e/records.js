@@ -17,7 +17,7 @@ const DRAWS_PER_RECORD = 16;
  * Ten years up to today, oldest first: 60 % bearings, a few common subjects and many rare ones, and
  * sites near home, across the country and abroad. `mediaOf` gives a record's files as `[kind, bytes]`.
  */
-export function variedRecords(count, mediaOf) {
+export function variedRecords(count, mediaOf = () => []) {
   const random = uniforms(count, (count + 100) * DRAWS_PER_RECORD);
   const skewed = (list) => list[Math.floor(random() ** 2 * list.length)];
   const near = (point, metres) => projectTarget(point, 360 * random(), metres * random());

@@ -43,7 +43,9 @@ export async function seed(user, records, { hasFiles = false } = {}) {
   const file = test.info().outputPath('seed.db');
   fs.writeFileSync(file, await databaseOf(records));
   await user.open();
-  await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '<input type="file">' }));
+  await page.route('/blank', (route) =>
+    route.fulfill({ contentType: 'text/html', body: '<input type="file">' }),
+  );
   await page.goto('/blank');
   await page.locator('input').setInputFiles(file);
   // The app's worker takes a moment to let go of the file.
@@ -56,4 +58,3 @@ export async function seed(user, records, { hasFiles = false } = {}) {
     );
   await page.unrouteAll();
 }
-

@@ -1,9 +1,6 @@
-import path from 'node:path';
+import { PHOTO, VIDEO } from './media';
 
-export const PHOTO = path.join(__dirname, '../assets/icon.png');
-
-/** Walks through every screen, sheet and warning, and calls `look` at each. */
-export async function tour(user, look) {
+async function bearingSteps(user, look) {
   await user.point(57.3);
   await user.open();
   await user.sees('true');
@@ -24,6 +21,9 @@ export async function tour(user, look) {
   await user.point(57.3, 60);
   await user.sees('The phone is tilted');
   await look('bearing-live');
+  await user.tap('Next');
+  await user.sees('Check the azimuth first.');
+  await look('bearing-missing');
   await user.point(57.3);
   await user.tap('Lock', '300 m');
   await look('bearing-locked');
@@ -41,22 +41,37 @@ export async function tour(user, look) {
   await user.fill({ Coordinates: '46.946500, 7.449500' });
   await user.tap('Next');
   await user.fill({ Azimuth: '20' });
-  await user.sees(/^The rays cross at \d+°:/);
+  await user.sees(/^The rays cross at \d+°$/);
   await look('cross-bearing');
   await user.tap('Next');
   await look('result');
   await user.tap('Adjust uncertainty');
   await look('uncertainty');
   await user.tap('Close', 'Continue to form');
+}
+
+async function formAndDetail(user, look) {
+  const today = await user.field('Date').inputValue();
+  await user.fill({ Count: '0', Date: '2999-01-01' });
+  await user.tap('Save');
+  await user.sees('Name the species or subject.');
+  await look('form-errors');
   await user.fill({
     'Species or subject': 'Peregrine Falcon',
     Count: '2',
+    Date: today,
     Behaviour: 'Feeding young',
     Notes: 'Ledge below the larch.',
   });
   await look('form');
   await user.attach('Pick from gallery', PHOTO);
-  await user.control('Remove Photo 1').scrollIntoViewIfNeeded();
+  await user.attach('Pick from gallery', VIDEO);
+  await user.tap('Record audio');
+  await user.control('Stop recording').scrollIntoViewIfNeeded();
+  await user.sees('Recording 0:01');
+  await look('form-recording');
+  await user.tap('Stop recording');
+  await user.control('Pick from gallery').scrollIntoViewIfNeeded();
   await look('form-media');
   await user.tap('Cancel');
   await look('discard');
@@ -65,13 +80,24 @@ export async function tour(user, look) {
   await look('detail');
   await user.control('Delete').scrollIntoViewIfNeeded();
   await look('detail-lower');
-  await user.tap('Find again');
+  await user.tap('Delete');
+  await look('delete');
+  await user.tap('Cancel', 'Photo 1');
+  await look('photo');
+  await user.tap('Close', /^Video 2/);
+  await look('video');
+  await user.tap('Close', /^Audio 3/);
+  await look('audio');
+  await user.tap('Close', 'Find again');
   await user.sees(/true, north-east$/);
   await look('find');
   await user.tap('Back', 'Export this record');
+  await user.createZip();
   await look('export');
   await user.tap('Back', 'Back');
+}
 
+async function logbook(user, look) {
   await user.saveBearing('Mäusebussard', { azimuth: '310', distance: '450' });
   await user.tap('Back');
   await user.standAt(46.9452, 7.4461);
@@ -86,6 +112,9 @@ export async function tour(user, look) {
   await user.tap('Stop selecting', 'Dates');
   await look('dates');
   await user.tap('Close');
+  await user.fill({ Search: 'dodo' });
+  await user.sees('No matches');
+  await look('no-matches');
   await user.tab('Map');
   await user.tap('Mäusebussard');
   await user.sees('Mäusebussard');
@@ -96,4 +125,49 @@ export async function tour(user, look) {
   await user.tab('Capture');
   await user.tap('Settings', 'Manual');
   await look('settings');
+  await user.tap('Delete all data', 'Continue');
+  await look('delete-all');
+  await user.tap('Cancel', 'Auto', 'Back');
+}
+
+async function troubles(user, look) {
+  await user.standAt(46.9452, 7.4461, 80);
+  await user.sees('Weak GPS fix: ± 80 m');
+  await user.tap('Quick capture');
+  await user.fill({ 'Species or subject': 'Wren' });
+  await look('quick-weak-fix');
+  await user.open();
+  await user.sees('Unfinished observation');
+  await look('resume');
+  await user.tap('Resume');
+  await user.save();
+  await look('detail-quick');
+
+  await user.open('/map');
+  await user.page.context().setOffline(true);
+  await user.sees('Map offline');
+  await look('map-offline');
+  await user.tap('2 observations');
+  await look('same-spot');
+  await user.page.context().setOffline(false);
+
+  await user.page.context().clearPermissions();
+  await user.open();
+  await user.sees('Location permission denied');
+  await look('denied');
+  await user.tap('Bearing capture', 'Next');
+  await look('observer-denied');
+  await user.open('/observation/gone');
+  await user.sees('This observation does not exist');
+  await look('not-found');
+}
+
+/** Walks through every screen, sheet and warning, and calls `onScreen` with the name of each. */
+export async function tour(user, onScreen) {
+  async function look(name) {
+    // Sheets fade in, and the dial settles.
+    await user.page.waitForTimeout(500);
+    await onScreen(name);
+  }
+  for (const part of [bearingSteps, formAndDetail, logbook, troubles]) await part(user, look);
 }

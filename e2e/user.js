@@ -2,6 +2,8 @@ import { execFileSync } from 'node:child_process';
 
 import { test as base, expect } from '@playwright/test';
 
+import { scaleText } from './views';
+
 /** What a user does, in the words of the screens. */
 export class User {
   taps = 0;
@@ -30,6 +32,28 @@ export class User {
 
   text(text) {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  map() {
+    return this.page.getByTestId('map').filter({ visible: true });
+  }
+
+  async centreOf(locator) {
+    const { x, y, width, height } = await locator.boundingBox();
+    return { x: x + width / 2, y: y + height / 2 };
+  }
+
+  rows() {
+    return this.page.getByTestId('observation-list').getByRole('button');
+  }
+
+  /** From top to bottom. The list recycles its rows, so their order in the document says nothing. */
+  rowSubjects() {
+    return this.rows().evaluateAll((rows) =>
+      rows
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((row) => row.ariaLabel.split(', ')[0]),
+    );
   }
 
   async tap(...names) {
@@ -94,6 +118,7 @@ export class User {
     if (subject) await this.fill({ 'Species or subject': subject });
     await this.tap('Save');
     await expect(this.control('Find again')).toBeVisible();
+    await expect(this.page).toHaveURL(/observation\/[\da-f-]{36}/);
   }
 
   async saveBearing(subject, { coordinates, azimuth, distance = '1000' } = {}) {
@@ -157,7 +182,10 @@ export class User {
 
 /** Every test also checks that the page throws nothing and that no request leaves its origin. */
 export const test = base.extend({
-  user: async ({ page, context, baseURL }, provide) => {
+  textPercent: [100, { option: true }],
+
+  user: async ({ page, context, baseURL, textPercent }, provide) => {
+    await page.addInitScript(scaleText, textPercent);
     const faults = [];
     page.on('pageerror', (error) => faults.push(error.message));
     context.on('request', (request) => {

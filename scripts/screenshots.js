@@ -1,24 +1,20 @@
-import path from 'node:path';
-
 import { tour } from '../e2e/tour';
 import { test } from '../e2e/user';
+import { VIEWS } from '../e2e/views';
 
 const IN_README = ['capture', 'bearing-locked', 'result', 'detail', 'map'];
 
-test.use({ deviceScaleFactor: 1.5 });
+for (const [name, view] of Object.entries(VIEWS)) {
+  test.describe(name, () => {
+    test.use({ ...view, deviceScaleFactor: 1.5 });
 
-test('the README’s screenshots, and every other screen in test-results/', async ({
-  user,
-  page,
-}) => {
-  await tour(user, async (name) => {
-    // Sheets fade in, and the dial settles.
-    await page.waitForTimeout(500);
-    await page.screenshot({
-      path: path.join(
-        IN_README.includes(name) ? 'docs/screenshots' : 'test-results/screens',
-        `${name}.png`,
-      ),
+    test('every screen, into test-results/screens/', async ({ user, page }) => {
+      test.slow();
+      await tour(user, async (screen) => {
+        await page.screenshot({ path: `test-results/screens/${name}/${screen}.png` });
+        if (name === '390x844' && IN_README.includes(screen))
+          await page.screenshot({ path: `docs/screenshots/${screen}.png` });
+      });
     });
   });
-});
+}

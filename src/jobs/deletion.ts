@@ -2,7 +2,6 @@ import { emptyLog, eraseEverything, eraseRecord, shrinkFile } from '@/data/repos
 import type { ObservationRecord } from '@/domain/observation/observation.types';
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings.types';
 import { archives } from '@/services/files/archives';
-import { mediaFiles } from '@/services/files/mediaFiles';
 import { setDraft } from '@/store/draftStore';
 import { bumpRevision, useRecordsStore } from '@/store/recordsStore';
 import { useSettings } from '@/store/settingsStore';
@@ -21,8 +20,6 @@ export const deleteRecord = (record: ObservationRecord) =>
 /** Resolves to how many files resisted; they are tried again at the next launch. */
 export const deleteAllData = () =>
   inTurn(async () => {
-    // First, because no row would remember these if the app ended midway.
-    await mediaFiles.dropAllCaptured();
     await archives.remove();
     await eraseEverything();
     setDraft(null);

@@ -20,7 +20,7 @@ export const startRecording = (recorder: Recorder) =>
     if (!(await askForMicrophone())) return 'microphone';
     const recording = await record(recorder, () => void finishRecording());
     // In the background it would pause, and be lost if the system then ended the app.
-    const stopListening = onFrontChange(() => void finishRecording());
+    const stopListening = onFrontChange((inFront) => inFront || void finishRecording());
     useDraftStore.setState({ recordingSinceMs: recording.startedMs });
 
     finish = async () => {

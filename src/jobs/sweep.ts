@@ -21,5 +21,7 @@ export async function sweepFiles(): Promise<number> {
     }
   }
   if (removed.length > 0) await clearPendingDeletions(removed);
+  // With no draft to take them, shots still in the cache are strays.
+  if (!currentDraft()) await mediaFiles.dropAllCaptured();
   return doomed.length - removed.length;
 }

@@ -1,5 +1,7 @@
-/** SVG text would otherwise be set in a serif in browsers; phones take their system font. */
-export const SVG_FONT = 'sans-serif';
+import { Platform } from 'react-native';
+
+/** Browsers would set SVG text in a serif; phones take their system font. */
+export const SVG_FONT = Platform.select({ web: 'sans-serif' });
 
 export const textStyles = {
   figure: { fontSize: 38, lineHeight: 44, fontWeight: '800' },

@@ -44,6 +44,7 @@ export function BearingStep(props: StepProps) {
     <StepPage
       {...props}
       aboveAction={range.source === 'estimate' && <DistancePresets range={range} />}
+      faultyField={isInsisting && fault?.field !== 'cross' ? fault?.field : undefined}
       number={2}
       onNext={onNext}
       title="Bearing"

@@ -2,15 +2,9 @@ import { useState } from 'react';
 
 import { Notice, Txt } from '@/components/ui';
 import { crossBearings, walkAdvice } from '@/domain/bearing/crossBearing';
+import { describeRange } from '@/domain/bearing/describe';
 import { resolveBearing, resolveStation } from '@/domain/bearing/resolve';
-import {
-  courseBetween,
-  formatMetres,
-  formatRadius,
-  formatWind,
-  parseDistance,
-  type LatLon,
-} from '@/domain/geo';
+import { courseBetween, formatMetres, formatWind, parseDistance, type LatLon } from '@/domain/geo';
 import { bearingShapes, rayShapes } from '@/domain/map/shapes';
 import { useGps } from '@/hooks/useSensors';
 import { useSettled } from '@/hooks/useSettled';
@@ -86,11 +80,13 @@ export function CrossBearingStep(props: StepProps) {
           ? (isSettled || isInsisting) && <Notice title={crossing.error} tone="coral" />
           : !('error' in bearing) && (
               <Notice
-                title={`The rays cross at ${Math.round(crossing.angleDeg)}°: ${formatMetres(bearing.distanceM)} ${formatRadius(bearing.distanceErrorM)}`}
+                text={`The rays cross at ${Math.round(crossing.angleDeg)}°`}
+                title={describeRange(bearing)}
                 tone="green"
               />
             ))
       }
+      faultyField={isInsisting && 'error' in second ? second.field : undefined}
       number={2}
       onNext={() => ('error' in bearing ? setInsisting(true) : goTo('result'))}
       title="Second bearing"

@@ -3,8 +3,9 @@ import type { TextInput } from 'react-native';
 
 import { Button, Chip, ChipStrip, Choice, Cluster, Field, Txt } from '@/components/ui';
 import type { RangeInput } from '@/domain/bearing/bearing.types';
+import { describeRange } from '@/domain/bearing/describe';
 import { resolveTypedRange } from '@/domain/bearing/resolve';
-import { distanceDigits, formatMetres, formatRadius, parseDistance } from '@/domain/geo';
+import { distanceDigits, formatMetres, parseDistance } from '@/domain/geo';
 import { useSettled } from '@/hooks/useSettled';
 import { editRange, typeDistance } from '@/jobs/editRange';
 
@@ -96,7 +97,7 @@ export function DistanceInput({
       )}
       {!('error' in resolved) && (
         <Txt tone="muted" variant="small">
-          {`${formatMetres(resolved.distanceM)} ${formatRadius(resolved.distanceErrorM)}${resolved.slopeDistanceM ? ' horizontally' : ''}`}
+          {`${describeRange(resolved)}${resolved.slopeDistanceM ? ' horizontally' : ''}`}
         </Txt>
       )}
     </>

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
 import { Fact, Notice } from '@/components/ui';
+import { describeRange } from '@/domain/bearing/describe';
 import { observerOf } from '@/domain/bearing/place';
 import { resolveBearing, resolveStation } from '@/domain/bearing/resolve';
-import { formatMetres, formatRadius, projectTarget } from '@/domain/geo';
+import { projectTarget } from '@/domain/geo';
 import { bearingShapes, rayShapes, TARGET_NAME } from '@/domain/map/shapes';
 import { pickDistance } from '@/jobs/editRange';
 
@@ -12,7 +13,6 @@ import { MapCanvas } from '../map/MapCanvas';
 import { StepPage } from './StepPage';
 
 const FIRST_VIEW_M = 800;
-const HINT = 'Tap along the ray, or drag the target.';
 
 export function MapDistanceStep(props: StepProps) {
   const { draft, context, goTo } = props;
@@ -29,22 +29,13 @@ export function MapDistanceStep(props: StepProps) {
       scrolls={false}
       title="On the map"
     >
-      {bearing ? (
-        <Fact
-          label="Distance"
-          note={HINT}
-          value={`${formatMetres(bearing.distanceM)} ${formatRadius(bearing.distanceErrorM)}`}
-          variant="title"
-        />
-      ) : (
-        <Fact
-          label="Distance"
-          note={HINT}
-          tone={isInsisting ? 'amber' : 'text'}
-          value={isInsisting ? 'Tap the map first' : 'Not set'}
-          variant="title"
-        />
-      )}
+      <Fact
+        label="Distance"
+        note="Tap along the ray, or drag the target."
+        tone={isInsisting && !bearing ? 'amber' : 'text'}
+        value={bearing ? describeRange(bearing) : isInsisting ? 'Tap the map first' : 'Not set'}
+        variant="title"
+      />
       {'error' in station ? (
         <Notice title={station.error} tone="coral" />
       ) : (

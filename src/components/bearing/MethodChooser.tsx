@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { Button, Icon, Sheet, Stack, Touch, Txt, type IconName } from '@/components/ui';
+import { Button, Icon, Row, Sheet, Stack, TouchOver, Txt, type IconName } from '@/components/ui';
 import { ASSUMED } from '@/domain/bearing/assumptions';
 import type { DistanceSource } from '@/domain/bearing/bearing.types';
 import { DISTANCE_SOURCE_NAMES } from '@/domain/bearing/describe';
@@ -32,19 +32,20 @@ export function MethodChooser({ source, onChoose }: MethodChooserProps) {
     setOpen(true);
   }
 
+  function choose(next: DistanceSource) {
+    setOpen(false);
+    onChoose(next);
+  }
+
   return (
     <>
       <Button icon="swap-vertical" label={DISTANCE_SOURCE_NAMES[source]} onPress={open} />
       {isOpen && (
         <Sheet onClose={() => setOpen(false)} title="How far is it?">
           {METHODS.map((method) => (
-            <Touch
+            <Row
+              gap="md"
               key={method.source}
-              name={DISTANCE_SOURCE_NAMES[method.source]}
-              onPress={() => {
-                setOpen(false);
-                onChoose(method.source);
-              }}
               style={[styles.method, method.source === source && styles.chosen]}
             >
               <Icon name={method.icon} size={24} tone="coral" />
@@ -55,7 +56,11 @@ export function MethodChooser({ source, onChoose }: MethodChooserProps) {
                 </Txt>
               </Stack>
               {method.source === source && <Icon name="checkmark" tone="coral" />}
-            </Touch>
+              <TouchOver
+                name={DISTANCE_SOURCE_NAMES[method.source]}
+                onPress={() => choose(method.source)}
+              />
+            </Row>
           ))}
         </Sheet>
       )}
@@ -65,13 +70,11 @@ export function MethodChooser({ source, onChoose }: MethodChooserProps) {
 
 const styles = StyleSheet.create({
   method: {
-    alignItems: 'center',
     backgroundColor: palettes.light.card,
     borderColor: palettes.light.border,
     borderRadius: corner.lg,
     borderWidth: 1,
-    flexDirection: 'row',
-    gap: space.md,
+    overflow: 'hidden',
     padding: space.md,
   },
   chosen: { borderColor: palettes.light.coral },

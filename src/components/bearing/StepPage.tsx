@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Page, RoundButton, Row } from '@/components/ui';
+import { Button, Page, RoundButton, Row, Txt } from '@/components/ui';
 import { corner, usePalette } from '@/theme';
 
 import type { StepProps } from '../draft/draft.types';
@@ -15,6 +15,8 @@ type StepPageProps = Pick<StepProps, 'onBack' | 'onLeave'> & {
   number?: number;
   action?: string;
   aboveAction?: ReactNode;
+  /** The field that stopped the action. It is named here too, since it may be scrolled out of view. */
+  faultyField?: string;
   scrolls?: boolean;
   onNext(): void;
   children: ReactNode;
@@ -25,6 +27,7 @@ export function StepPage({
   number,
   action = 'Next',
   aboveAction,
+  faultyField,
   onLeave,
   onNext,
   children,
@@ -36,6 +39,9 @@ export function StepPage({
       corner={<RoundButton icon="close" name="Cancel" onPress={onLeave} />}
       footer={
         <>
+          {faultyField && (
+            <Txt tone="coral" variant="strong">{`Check the ${faultyField} first.`}</Txt>
+          )}
           {aboveAction}
           <Button label={action} onPress={onNext} variant="primary" />
         </>

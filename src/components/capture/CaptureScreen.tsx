@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { Button, Hero, Page, RoundButton, Row, Touch } from '@/components/ui';
+import { Button, Hero, Page, RoundButton, Row, Stack, TouchOver } from '@/components/ui';
 import { startBearing, startLockedBearing, startQuick } from '@/jobs/startDraft';
 
 import { CompassWarnings } from '../compass/CompassWarnings';
@@ -30,10 +30,11 @@ export function CaptureScreen() {
           onPress: () => openDraft(startBearing),
         }}
       >
-        <Touch name="Lock bearing" onPress={() => openDraft(startLockedBearing)}>
+        <Stack gap="sm">
           <LiveDial observer={null} />
-        </Touch>
-        <DialCaption />
+          <DialCaption />
+          <TouchOver name="Lock bearing" onPress={() => openDraft(startLockedBearing)} />
+        </Stack>
       </Hero>
       <Button icon="flash-outline" label="Quick capture" onPress={() => openDraft(startQuick)} />
       <Row gap="md">

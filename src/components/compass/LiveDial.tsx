@@ -57,7 +57,7 @@ export function LiveDial({ observer }: LiveDialProps) {
           <Rose size={size} />
         </Turning>
         <View style={[StyleSheet.absoluteFill, styles.readout]}>
-          <Txt allowFontScaling={false} testID="dial-figure" variant="figure">
+          <Txt allowFontScaling={false} testID="fixed-size" variant="figure">
             {azimuth ? formatAzimuth(azimuth.deg) : '–'}
           </Txt>
           {azimuth && (

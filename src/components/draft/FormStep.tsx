@@ -17,6 +17,7 @@ import {
 } from '@/components/ui';
 import { observationSchema, type FormText } from '@/domain/observation/observation.validation';
 import { suggestSubjects } from '@/domain/observation/subject';
+import { formatZone, isFromThisZone } from '@/domain/observation/time';
 import { useAction } from '@/hooks/useAction';
 import { useRecentSubjects } from '@/hooks/useRecords';
 import { saveDraft } from '@/jobs/endDraft';
@@ -130,6 +131,12 @@ export function FormStep(props: StepProps) {
         {whenField('date', 'Date')}
         {whenField('time', 'Time')}
       </Cluster>
+      {!isFromThisZone(draft.observedAt) && (
+        <Txt
+          tone="muted"
+          variant="small"
+        >{`Local time where it was entered, ${formatZone(draft.observedAt)}.`}</Txt>
+      )}
       {textField('count', 'Count', { inputMode: 'numeric', selectTextOnFocus: true })}
       {textField('behaviour', 'Behaviour', { placeholder: 'Optional' })}
       {textField('notes', 'Notes', { multiline: true, placeholder: 'Optional' })}

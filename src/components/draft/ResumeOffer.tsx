@@ -6,7 +6,7 @@ import { discardDraft } from '@/jobs/endDraft';
 import { recoverShots } from '@/jobs/media';
 import { useDraftStore } from '@/store/draftStore';
 
-const DRAFT_ROUTE = '/observation/draft';
+import { DRAFT_ROUTE } from '../shell/navigation';
 
 function resume() {
   useDraftStore.setState({ isInterrupted: false });

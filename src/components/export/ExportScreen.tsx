@@ -1,16 +1,6 @@
 import { router } from 'expo-router';
 
-import {
-  Button,
-  FigureCard,
-  Meter,
-  NextStep,
-  Notice,
-  Page,
-  Panel,
-  Row,
-  Txt,
-} from '@/components/ui';
+import { Button, Cluster, Fact, Meter, NextStep, Notice, Page, Panel, Txt } from '@/components/ui';
 import { formatBytes } from '@/domain/media/media';
 import { countOf } from '@/domain/observation/record';
 import { useExport } from '@/hooks/useExport';
@@ -49,13 +39,16 @@ export function ExportScreen() {
       onBack={leavePage}
       title="Export"
     >
-      <Row gap="md">
-        <FigureCard label="Selected" value={countOf(ids.length, 'observation')} />
-        <FigureCard
-          label="Estimated size"
-          value={estimatedBytes === undefined ? '–' : formatBytes(estimatedBytes)}
-        />
-      </Row>
+      <Panel>
+        <Cluster>
+          <Fact label="Selected" value={countOf(ids.length, 'observation')} variant="title" />
+          <Fact
+            label="Estimated size"
+            value={estimatedBytes === undefined ? '–' : formatBytes(estimatedBytes)}
+            variant="title"
+          />
+        </Cluster>
+      </Panel>
       <Txt tone="muted">
         The ZIP holds the records as JSON and CSV, and their media. It shows exact positions, so
         share nest sites with care.

@@ -14,7 +14,7 @@ export function MarkerGlyph({ kind, count = 0, isSelected }: MarkerGlyphProps) {
     <View collapsable={false} style={styles.box}>
       <View style={[styles.glyph, styles[kind], isSelected && styles.selected]}>
         {kind === 'cluster' && (
-          <Txt allowFontScaling={false} tone="onAction" variant="label">
+          <Txt allowFontScaling={false} testID="fixed-size" tone="onAction" variant="label">
             {count < 1000 ? count : `${Math.round(count / 1000)}k`}
           </Txt>
         )}

@@ -2,21 +2,19 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Button, Cluster, ConfirmSheet, Notice } from '@/components/ui';
-import { observerOf } from '@/domain/bearing/place';
 import { messageOf } from '@/domain/errors';
 import { extentOf, recordMapShapes } from '@/domain/map/shapes';
 import { shareText } from '@/domain/observation/record';
 import { useAction } from '@/hooks/useAction';
 import { deleteRecord } from '@/jobs/deletion';
-import { startBearingFrom } from '@/jobs/startDraft';
 import { system } from '@/services/system/system';
 import { useRecordsStore } from '@/store/recordsStore';
 
-import { leavePage, openDraft, openExport } from '../shell/navigation';
+import { leavePage, openExport } from '../shell/navigation';
 import type { RecordProps } from './WithRecord';
 
 export function DetailActions({ record }: RecordProps) {
-  const { id, bearing } = record;
+  const { id } = record;
   const [isAsking, setAsking] = useState(false);
   const [shareNote, setShareNote] = useState<string | null>(null);
   const deletion = useAction();
@@ -34,13 +32,6 @@ export function DetailActions({ record }: RecordProps) {
 
   return (
     <>
-      {bearing && (
-        <Button
-          icon="add"
-          label="Another from here"
-          onPress={() => openDraft(() => startBearingFrom(observerOf(bearing)))}
-        />
-      )}
       <Cluster>
         <Button icon="map-outline" label="Show on map" onPress={showOnMap} />
         <Button

@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 
-import { Badge, Fact, Hero, Page, Panel, RoundButton, Row, Txt } from '@/components/ui';
+import { Badge, Button, Fact, Hero, Page, Panel, RoundButton, Row, Txt } from '@/components/ui';
 import { describePlace } from '@/domain/bearing/describe';
+import { observerOf } from '@/domain/bearing/place';
 import { formatRadius } from '@/domain/geo';
 import { recordMapShapes } from '@/domain/map/shapes';
 import { positionOf, quickPlaceOf, recordRadius, TYPE_NAMES } from '@/domain/observation/record';
 import { formatStamp, formatStampHere, stampOf } from '@/domain/observation/time';
-import { startEdit } from '@/jobs/startDraft';
+import { startBearingFrom, startEdit } from '@/jobs/startDraft';
 
 import { BearingFacts, TargetReadout } from '../bearing/BearingFacts';
 import { MapCanvas } from '../map/MapCanvas';
@@ -57,7 +58,7 @@ export function DetailScreen({ record }: RecordProps) {
       <Row wraps>
         <Badge label={TYPE_NAMES[record.type]} tone={bearing ? 'coral' : 'blue'} />
         <Txt tone="muted">{formatStampHere(record.observedAt)}</Txt>
-        <Txt tone="muted">{`· Count ${record.count}`}</Txt>
+        <Badge label={`Count ${record.count}`} tone="green" />
       </Row>
       <Hero
         action={{
@@ -72,7 +73,16 @@ export function DetailScreen({ record }: RecordProps) {
           <QuickReadout record={record} />
         )}
       </Hero>
-      {!bearing && <PlaceNotice place={quickPlaceOf(record)} />}
+      {bearing ? (
+        <Button
+          icon="add"
+          label="Another from here"
+          // In place of this page, or a morning in a hide would take as many steps back.
+          onPress={() => openDraft(() => startBearingFrom(observerOf(bearing)), router.replace)}
+        />
+      ) : (
+        <PlaceNotice place={quickPlaceOf(record)} />
+      )}
       <MapCanvas {...recordMapShapes(record)} height={220} />
       {bearing && <BearingFacts bearing={bearing} capturedAt={new Date(record.createdAt)} />}
       {Boolean(record.behaviour ?? record.notes) && (

@@ -1,6 +1,15 @@
 import { useState } from 'react';
 
-import { Button, Choice, Field, NextStep, Notice, Page, RoundButton } from '@/components/ui';
+import {
+  Button,
+  Choice,
+  Cluster,
+  Field,
+  NextStep,
+  Notice,
+  Page,
+  RoundButton,
+} from '@/components/ui';
 import { NO_FILTER } from '@/domain/observation/observation.types';
 import { TYPE_NAMES } from '@/domain/observation/record';
 import { useRecordList } from '@/hooks/useRecords';
@@ -38,14 +47,16 @@ export function ListScreen() {
         ids && (
           <>
             {selection.error && <Notice title={selection.error} tone="coral" />}
-            <Button label="Select all" onPress={() => selection.selectAll(filter)} />
-            <Button
-              disabled={ids.size === 0}
-              icon="share-outline"
-              label="Export"
-              onPress={() => openExport([...ids])}
-              variant="primary"
-            />
+            <Cluster>
+              <Button label="Select all" onPress={() => selection.selectAll(filter)} />
+              <Button
+                disabled={ids.size === 0}
+                icon="share-outline"
+                label="Export"
+                onPress={() => openExport([...ids])}
+                variant="primary"
+              />
+            </Cluster>
           </>
         )
       }
@@ -63,7 +74,7 @@ export function ListScreen() {
         }
         label="Search"
         onChangeText={(search) => setFilter({ ...filter, search })}
-        placeholder="Species or subject"
+        placeholder="Subject"
         returnKeyType="search"
         value={filter.search}
       />
@@ -73,22 +84,23 @@ export function ListScreen() {
         options={{ all: 'All', ...TYPE_NAMES }}
         value={filter.type}
       />
-      {data?.rows.length === 0 ? (
-        <NextStep
-          action={{ label: 'Clear filters', onPress: () => setFilter(NO_FILTER) }}
-          icon="search-outline"
-          text="Try another spelling, type or date."
-          title="No matches"
-        />
-      ) : (
-        <ObservationList
-          listKey={data?.filterKey}
-          onEndReached={loadMore}
-          onPress={ids ? selection.toggle : openRecord}
-          rows={data?.rows ?? []}
-          selection={ids}
-        />
-      )}
+      <ObservationList
+        empty={
+          data && (
+            <NextStep
+              action={{ label: 'Clear filters', onPress: () => setFilter(NO_FILTER) }}
+              icon="search-outline"
+              text="Try another spelling, type or date."
+              title="No matches"
+            />
+          )
+        }
+        listKey={data?.filterKey}
+        onEndReached={loadMore}
+        onPress={ids ? selection.toggle : openRecord}
+        rows={data?.rows ?? []}
+        selection={ids}
+      />
     </Page>
   );
 }

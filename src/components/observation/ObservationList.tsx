@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ObservationSummary } from '@/domain/observation/observation.types';
@@ -11,6 +11,7 @@ type ObservationListProps = {
   rows: ObservationSummary[];
   /** The list returns to its top when this changes. */
   listKey?: string;
+  empty?: ReactElement;
   selection?: ReadonlySet<string> | null;
   onPress(id: string): void;
   onEndReached?(): void;
@@ -19,6 +20,7 @@ type ObservationListProps = {
 export function ObservationList({
   rows,
   listKey,
+  empty,
   selection,
   onPress,
   onEndReached,
@@ -34,6 +36,7 @@ export function ObservationList({
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       keyExtractor={(row) => row.id}
+      ListEmptyComponent={empty}
       // Otherwise a new record would be added out of sight, above the first row.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}

@@ -21,7 +21,7 @@ export function ObservationRow({ row, isSelected, onPress }: ObservationRowProps
   return (
     <Touch
       aria-checked={isSelected}
-      name={`${row.subject}, ${when}, count ${row.count}, ${TYPE_NAMES[row.type]}, ${countOf(row.mediaCount, 'media item')}`}
+      name={`${row.subject}, ${TYPE_NAMES[row.type]}, ${when}, count ${row.count}, ${countOf(row.mediaCount, 'media item')}`}
       onPress={() => onPress(row.id)}
       role={isSelecting ? 'checkbox' : 'button'}
       style={[
@@ -29,15 +29,28 @@ export function ObservationRow({ row, isSelected, onPress }: ObservationRowProps
         { backgroundColor: palette.card, borderColor: isSelected ? palette.coral : palette.border },
       ]}
     >
-      <View style={[styles.tile, { backgroundColor: palette[`${tone}Tint`] }]}>
-        <Icon name={row.type === 'bearing' ? 'navigate' : 'flash'} tone={tone} />
-      </View>
+      {isSelecting ? (
+        <View style={styles.tile}>
+          <Icon
+            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+            size={28}
+            tone={isSelected ? 'coral' : 'outline'}
+          />
+        </View>
+      ) : (
+        <View style={[styles.tile, { backgroundColor: palette[`${tone}Tint`] }]}>
+          <Icon name={row.type === 'bearing' ? 'navigate' : 'flash'} tone={tone} />
+        </View>
+      )}
       <Stack gap="xs" grows>
-        <Txt numberOfLines={2} variant="heading">
-          {row.subject}
-        </Txt>
+        <Row gap="xs" spreads wraps>
+          <Txt numberOfLines={2} variant="heading">
+            {row.subject}
+          </Txt>
+          <Badge label={TYPE_NAMES[row.type]} tone={tone} />
+        </Row>
         <Row gap="xs" wraps>
-          <Txt tone="muted" variant="small">{`${when} · × ${row.count}`}</Txt>
+          <Txt tone="muted" variant="small">{`${when} · Count ${row.count}`}</Txt>
           {row.mediaCount > 0 && <Icon name="attach" size={16} tone="muted" />}
           {row.mediaCount > 0 && (
             <Txt tone="muted" variant="small">
@@ -46,15 +59,6 @@ export function ObservationRow({ row, isSelected, onPress }: ObservationRowProps
           )}
         </Row>
       </Stack>
-      {isSelecting ? (
-        <Icon
-          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-          size={26}
-          tone={isSelected ? 'coral' : 'outline'}
-        />
-      ) : (
-        <Badge label={TYPE_NAMES[row.type]} tone={tone} />
-      )}
     </Touch>
   );
 }
@@ -68,5 +72,11 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.md,
   },
-  tile: { borderRadius: corner.md, padding: 10 },
+  tile: {
+    alignItems: 'center',
+    borderRadius: corner.md,
+    height: 40,
+    justifyContent: 'center',
+    width: 40,
+  },
 });

@@ -13,6 +13,9 @@ import { copyText } from '@/services/clipboard';
 import { useSettings } from '@/store/settingsStore';
 import { space } from '@/theme';
 
+/** The spaces at which a line must not break. */
+const INSIDE_AN_AXIS = /([NSEW°]) /g;
+
 type LineProps = { of: string; system: string; text: string };
 
 function CopyLine({ of, system, text }: LineProps) {
@@ -30,7 +33,7 @@ function CopyLine({ of, system, text }: LineProps) {
   return (
     <Touch name={`${of}, ${system}: ${text}. Copy`} onPress={() => void copy()} style={styles.line}>
       <View style={styles.text}>
-        <Fact label={system} value={text} />
+        <Fact label={system} value={text.replace(INSIDE_AN_AXIS, '$1\u00a0')} />
       </View>
       {outcome ? (
         <Txt aria-live="polite" tone="blue" variant="label">

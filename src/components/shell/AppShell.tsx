@@ -1,7 +1,8 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NextStep, Page } from '@/components/ui';
 import { useLaunch } from '@/hooks/useLaunch';
@@ -13,10 +14,13 @@ import { covering } from './covering';
 
 export function AppShell() {
   const { isReady, error, retry } = useLaunch();
+  const { bottom } = useSafeAreaInsets();
   return (
     <GestureHandlerRootView style={styles.window}>
       <StatusBar style="dark" />
-      <View style={styles.app}>
+      {/* Once for all screens: one that mounts while the keyboard is open would never hear of it.
+          Edge to edge, Android no longer resizes for the keyboard, so both platforms pad. */}
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.app}>
         {isReady && (
           <Stack
             screenLayout={covering.screenLayout}
@@ -34,7 +38,7 @@ export function AppShell() {
             />
           </Page>
         )}
-      </View>
+      </KeyboardAvoidingView>
     </GestureHandlerRootView>
   );
 }

@@ -25,6 +25,7 @@ export function TabShell() {
       screenOptions={{
         headerShown: false,
         lazy: isFirstRender,
+        tabBarHideOnKeyboard: true,
         tabBarLabelPosition: 'below-icon',
         // Four labels share 360 px; the system's own bars do not scale theirs either.
         tabBarLabel: ({ focused, children }) => (

@@ -3,6 +3,8 @@ import { router } from 'expo-router';
 import { currentDraft } from '@/store/draftStore';
 import { useRecordsStore } from '@/store/recordsStore';
 
+export const DRAFT_ROUTE = '/observation/draft';
+
 /** A page opened by a link has nothing behind it. */
 export const leavePage = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
@@ -12,9 +14,9 @@ export const openRecord = (id: string) =>
   router.navigate({ pathname: '/observation/[id]', params: { id } });
 
 /** The second of two quick taps must not replace the draft of the first. */
-export function openDraft(start: () => void) {
+export function openDraft(start: () => void, go = router.navigate) {
   if (!currentDraft()) start();
-  router.navigate('/observation/draft');
+  go(DRAFT_ROUTE);
 }
 
 export function openExport(exportIds: string[]) {

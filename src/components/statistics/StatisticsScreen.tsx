@@ -39,9 +39,7 @@ function Figures({
         <Txt tone="muted" variant="strong">
           Total observations
         </Txt>
-        <Txt testID="total" variant="figure">
-          {groupDigits(total)}
-        </Txt>
+        <Txt variant="figure">{groupDigits(total)}</Txt>
       </Hero>
       <Row gap="md">
         <FigureCard label="Distinct subjects" value={groupDigits(distinctSubjects)} />

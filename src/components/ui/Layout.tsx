@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
   wraps: { flexWrap: 'wrap' },
   spreads: { justifyContent: 'space-between' },
   cluster: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  cell: { flexGrow: 1, maxWidth: '100%', minWidth: '45%' },
+  cell: { flexGrow: 1, justifyContent: 'center', maxWidth: '100%', minWidth: '45%' },
 });

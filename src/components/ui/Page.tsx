@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space, usePalette } from '@/theme';
@@ -35,44 +35,37 @@ export function Page({
 }: PageProps) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const bottom = onBack ? insets.bottom : 0;
+  const clearance = { paddingBottom: onBack ? insets.bottom : 0, paddingTop: insets.top };
   return (
-    // Edge to edge, Android no longer resizes for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottom}
-      style={[styles.page, { backgroundColor: palette.page }]}
-    >
-      <View style={[styles.page, { paddingBottom: bottom, paddingTop: insets.top }]}>
-        <Stack gap="sm" style={styles.header}>
-          {strip}
-          <Row gap="md">
-            {onBack && <RoundButton icon="arrow-back" name="Back" onPress={onBack} />}
-            <View style={styles.page}>
-              <Txt role="heading" variant={onBack ? 'title' : 'headline'}>
-                {title}
+    <View style={[styles.page, clearance, { backgroundColor: palette.page }]}>
+      <Stack gap="sm" style={styles.header}>
+        {strip}
+        <Row gap="md">
+          {onBack && <RoundButton icon="arrow-back" name="Back" onPress={onBack} />}
+          <View style={styles.page}>
+            <Txt role="heading" variant={onBack ? 'title' : 'headline'}>
+              {title}
+            </Txt>
+            {subtitle && (
+              <Txt tone="muted" variant="small">
+                {subtitle}
               </Txt>
-              {subtitle && (
-                <Txt tone="muted" variant="small">
-                  {subtitle}
-                </Txt>
-              )}
-            </View>
-            {corner}
-          </Row>
+            )}
+          </View>
+          {corner}
+        </Row>
+      </Stack>
+      {scrolls ? (
+        <FormScroll contentStyle={styles.content}>{children}</FormScroll>
+      ) : (
+        <View style={[styles.page, styles.content]}>{children}</View>
+      )}
+      {footer && (
+        <Stack gap="sm" style={[styles.footer, { borderColor: palette.border }]}>
+          {footer}
         </Stack>
-        {scrolls ? (
-          <FormScroll contentStyle={styles.content}>{children}</FormScroll>
-        ) : (
-          <View style={[styles.page, styles.content]}>{children}</View>
-        )}
-        {footer && (
-          <Stack gap="sm" style={[styles.footer, { borderColor: palette.border }]}>
-            {footer}
-          </Stack>
-        )}
-      </View>
-    </KeyboardAvoidingView>
+      )}
+    </View>
   );
 }
 

@@ -11,6 +11,6 @@ export { Notice } from './Notice';
 export { Page } from './Page';
 export { Fact, FigureCard, Hero, Panel } from './Panel';
 export { Sheet } from './Sheet';
-export { Touch } from './Touch';
+export { Touch, TouchOver } from './Touch';
 export { Txt } from './Txt';
 export { WhenPicker } from './WhenPicker';

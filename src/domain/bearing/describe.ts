@@ -6,7 +6,14 @@ import {
   uncertaintyParts,
   uncertaintyRadius,
 } from '../geo';
-import type { Declination, DistanceSource, Measurement, Place, Station } from './bearing.types';
+import type {
+  Declination,
+  DistanceSource,
+  Measurement,
+  Place,
+  Range,
+  Station,
+} from './bearing.types';
 import { crossBearings } from './crossBearing';
 import { declinationOf, isModelOutdated } from './declination';
 import { accuracyOf } from './place';
@@ -75,6 +82,9 @@ export function describeAzimuth(station: Station, capturedAt: Date): string {
   if (azimuthSource === 'manual' && magneticAzimuthDeg === null) return line;
   return `${line}\n${describeDeclination(declinationOf(station), capturedAt)}`;
 }
+
+export const describeRange = ({ distanceM, distanceErrorM }: Range) =>
+  `${formatMetres(distanceM)} ${formatRadius(distanceErrorM)}`;
 
 export function describeDistance(bearing: Measurement): string {
   const { slopeDistanceM, slopeAngleDeg, secondStation } = bearing;

@@ -81,19 +81,21 @@ function rangeOf(
   };
 }
 
+/** Refuses text with two readings, by naming both. */
+export function parseOneDistance(text: string): { value: number } | Refusal {
+  const parsed = parseDistance(text);
+  return 'value' in parsed && parsed.alternative !== undefined
+    ? { error: `Is that ${formatMetres(parsed.value)} or ${formatMetres(parsed.alternative)}?` }
+    : parsed;
+}
+
 /** An estimate, a measurement or a distance picked on the map. */
 export function resolveTypedRange(input: RangeInput): Range | InputFault {
   if (!input.text.trim())
     return { field: 'distance', error: 'Type a distance in metres, or tap a preset.' };
-  const typed = parseDistance(input.text);
+  const typed = parseOneDistance(input.text);
   if ('error' in typed) return { field: 'distance', error: typed.error };
-  const { value, alternative } = typed;
-  if (alternative !== undefined) {
-    return {
-      field: 'distance',
-      error: `Is that ${formatMetres(value)} or ${formatMetres(alternative)}?`,
-    };
-  }
+  const { value } = typed;
   if (input.source !== 'measured') return rangeOf(input, value, value * ASSUMED.estimateShare);
   const errorM = value * ASSUMED.measuredShare;
   if (!input.isLineOfSight) return rangeOf(input, value, errorM);

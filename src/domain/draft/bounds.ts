@@ -1,7 +1,14 @@
+import { LIMITS } from '@/config/limits';
+
 import type { StationKey } from '../bearing/bearing.types';
 import { accuracyOf } from '../bearing/place';
-import { resolveBearing, resolveStation, type CaptureContext } from '../bearing/resolve';
-import { formatMetres, parseAngle, parseDistance, type Refusal } from '../geo';
+import {
+  parseOneDistance,
+  resolveBearing,
+  resolveStation,
+  type CaptureContext,
+} from '../bearing/resolve';
+import { parseAngle, type Refusal } from '../geo';
 import { withStation } from './draft';
 import type { Draft } from './draft.types';
 
@@ -12,8 +19,6 @@ export type Bound = {
   value: number;
   apply(draft: Draft, value: number): Draft;
 };
-
-const MAX_AZIMUTH_ERROR_DEG = 90;
 
 function stationBounds(draft: Draft, key: StationKey, context: CaptureContext): Bound[] {
   const station = resolveStation(draft[key], context);
@@ -57,12 +62,7 @@ export function boundsOfDraft(draft: Draft, context: CaptureContext): Bound[] {
 }
 
 export function parseBound({ unit }: Bound, text: string): { value: number } | Refusal {
-  if (unit === '°') {
-    const angle = parseAngle(text, MAX_AZIMUTH_ERROR_DEG);
-    return 'value' in angle && angle.value <= 0 ? { error: 'The angle must be over 0°.' } : angle;
-  }
-  const metres = parseDistance(text);
-  return 'value' in metres && metres.alternative !== undefined
-    ? { error: `Is that ${formatMetres(metres.value)} or ${formatMetres(metres.alternative)}?` }
-    : metres;
+  if (unit === 'm') return parseOneDistance(text);
+  const angle = parseAngle(text, LIMITS.maxAzimuthErrorDeg);
+  return 'value' in angle && angle.value <= 0 ? { error: 'The angle must be over 0°.' } : angle;
 }

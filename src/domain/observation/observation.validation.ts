@@ -29,7 +29,10 @@ const fields = z.object({
   notes: text(LIMITS.notesChars),
   date: z.iso
     .date('Choose a date.')
-    .refine((date) => date >= '1900', 'Choose a year from 1900 on.'),
+    .refine(
+      (date) => date >= String(LIMITS.firstYear),
+      `Choose a year from ${LIMITS.firstYear} on.`,
+    ),
   time: z.iso.time({ precision: -1, error: 'Choose a time.' }),
 });
 

@@ -16,7 +16,7 @@ export const wallTimeOf = (stamp: string): WallTime => ({
 export const isSameWallTime = (a: WallTime, b: WallTime) => a.date === b.date && a.time === b.time;
 
 const offsetOf = (stamp: string) => stamp.slice(19);
-const isFromThisZone = (stamp: string) => stampOf(parseISO(stamp)) === stamp;
+export const isFromThisZone = (stamp: string) => stampOf(parseISO(stamp)) === stamp;
 
 /**
  * Moves a stamp to another wall time. One made in another zone keeps its offset; one made here
@@ -35,8 +35,10 @@ export function formatStamp(stamp: string): string {
   return `${formatDay(date)}, ${time}`;
 }
 
+export const formatZone = (stamp: string) => `UTC${offsetOf(stamp).replace('Z', '')}`;
+
 export const formatStampWithZone = (stamp: string) =>
-  `${formatStamp(stamp)} (UTC${offsetOf(stamp).replace('Z', '')})`;
+  `${formatStamp(stamp)} (${formatZone(stamp)})`;
 
 /** Names the zone only where it is not the reader's. */
 export const formatStampHere = (stamp: string) =>

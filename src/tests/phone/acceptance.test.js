@@ -56,7 +56,7 @@ test('3. Map display of a bearing', async () => {
   expect(user.screen.getAllByTestId('map-measure', { includeHiddenElements: true })).toHaveLength(
     1,
   );
-  await user.tap('Red Kite', /^Red Kite, 6 Jan 2027/);
+  await user.tap('Red Kite', /^Red Kite, Bearing, 6 Jan 2027/);
   user.sees('Find again');
 });
 

@@ -244,3 +244,47 @@ describe('media', () => {
     again.sees('1 missing media file left out', /is ready$/);
   });
 });
+
+test('a step that opens under a keyboard already showing keeps its action above it', async () => {
+  const user = await launchApp();
+  const {
+    DeviceEventEmitter,
+    KeyboardAvoidingView,
+    Platform,
+    StyleSheet,
+  } = require('react-native');
+  const room = () => user.screen.UNSAFE_getByType(KeyboardAvoidingView).children[0];
+  const layOut = () =>
+    room().props.onLayout({ persist() {}, nativeEvent: { layout: { y: 0, height: 640 } } });
+  await user.tap('Bearing capture');
+  await user.does(layOut);
+  await user.does(() =>
+    DeviceEventEmitter.emit(Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow', {
+      endCoordinates: { screenY: 340, height: 300 },
+    }),
+  );
+  await user.fill({ Coordinates: '46.948, 7.4474' });
+  await user.tap('Next');
+  user.sees('Step 2 of 3');
+  await user.does(layOut);
+  expect(StyleSheet.flatten(room().props.style).paddingBottom).toBe(300);
+});
+
+test('a screen that throws says so, and trying again brings the draft back', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const user = await launchApp();
+  await user.toBearingStep(undefined, '123');
+  const fault = jest.spyOn(require('@/domain/bearing/describe'), 'describeRange');
+  fault.mockImplementation(() => {
+    throw new Error('Broken');
+  });
+  await user.fill({ Distance: '200' });
+  user.sees('Something went wrong');
+  fault.mockRestore();
+  await user.tap('Try again');
+  if (user.count('Resume')) await user.tap('Resume');
+  expect([user.field('Azimuth').props.value, user.field('Distance').props.value]).toEqual([
+    '123',
+    '200',
+  ]);
+});

@@ -104,10 +104,8 @@ describe.each(Object.keys(JOBS))('%s', (name) => {
         expect([outline(before), outline(clean.records)]).toContainEqual(outline(records));
         expect(rowsOf('SELECT id FROM bearings')).toHaveLength(records.length);
         expect(rowsOf('SELECT * FROM pendingDeletions')).toEqual([]);
-        // What a picker left in its own cache folder is the system's to clear.
-        const kept = filesOn().filter((file) => !file.startsWith('cache/ImagePicker'));
         const media = records.flatMap((record) => record.media);
-        expect(kept).toEqual(media.map((item) => `documents/${item.fileUri}`).sort());
+        expect(filesOn()).toEqual(media.map((item) => `documents/${item.fileUri}`).sort());
         for (const item of media)
           expect(fs.statSync(path.join(phone.home, 'documents', item.fileUri)).size).toBe(
             item.sizeBytes,
