@@ -8,7 +8,7 @@ import { useSettings } from '@/store/settingsStore';
 import { compassNow, placeNow } from './liveReadings';
 import { rememberChoice } from './settings';
 
-export const editStation = (key: StationKey, change: (station: StationInput) => StationInput) =>
+const editStation = (key: StationKey, change: (station: StationInput) => StationInput) =>
   editDraft((draft) => withStation(draft, key, change(draft[key])));
 
 export const choosePlace = (key: StationKey, place: Place | null, text = '') =>

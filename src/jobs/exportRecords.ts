@@ -16,7 +16,7 @@ const BATCH_SIZE = 250;
 /** Of the progress bar, what reading the records takes. */
 const READING_SHARE = 0.2;
 
-export type ExportOptions = { signal: AbortSignal; onProgress(share: number): void };
+type ExportOptions = { signal: AbortSignal; onProgress(share: number): void };
 export type ExportResult = { name: string; missing: string[]; share(): Promise<void> };
 
 export const estimateExport = async (ids: string[]) =>

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Sheet } from '@/components/ui';
+import { NO_FILTER } from '@/domain/observation/observation.types';
 import { countOf } from '@/domain/observation/record';
-import { useSummaries } from '@/hooks/useRecords';
+import { useRecordList } from '@/hooks/useRecords';
 
 import { ObservationList } from '../observation/ObservationList';
 import { LoadFailure } from '../shell/Fallbacks';
@@ -11,7 +12,7 @@ import { openRecord } from '../shell/navigation';
 type SameSpotSheetProps = { seqs: number[]; onClose(): void };
 
 export function SameSpotSheet({ seqs, onClose }: SameSpotSheetProps) {
-  const { data = [], error, retry } = useSummaries(seqs);
+  const { data, error, retry, loadMore } = useRecordList({ ...NO_FILTER, seqs });
 
   function open(id: string) {
     onClose();
@@ -26,7 +27,7 @@ export function SameSpotSheet({ seqs, onClose }: SameSpotSheetProps) {
     >
       {error && <LoadFailure error={error} retry={retry} />}
       <View style={styles.list}>
-        <ObservationList onPress={open} rows={data} />
+        <ObservationList onEndReached={loadMore} onPress={open} rows={data?.rows ?? []} />
       </View>
     </Sheet>
   );

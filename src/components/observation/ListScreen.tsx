@@ -10,6 +10,7 @@ import {
   Page,
   RoundButton,
 } from '@/components/ui';
+import { groupDigits } from '@/domain/geo';
 import { NO_FILTER } from '@/domain/observation/observation.types';
 import { TYPE_NAMES } from '@/domain/observation/record';
 import { useRecordList } from '@/hooks/useRecords';
@@ -61,7 +62,7 @@ export function ListScreen() {
         )
       }
       scrolls={false}
-      subtitle={ids ? `${ids.size} selected` : 'Newest first'}
+      subtitle={ids ? `${groupDigits(ids.size)} selected` : 'Newest first'}
       title="Observations"
     >
       <Field

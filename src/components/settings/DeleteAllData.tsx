@@ -8,7 +8,7 @@ import { deleteAllData } from '@/jobs/deletion';
 export function DeleteAllData() {
   const [question, setQuestion] = useState<'first' | 'last' | null>(null);
   const [resisted, setResisted] = useState<number | null>(null);
-  const { run, error } = useAction();
+  const { run, error, isBusy } = useAction();
   const close = () => setQuestion(null);
 
   async function deleteAll() {
@@ -46,6 +46,7 @@ export function DeleteAllData() {
                 confirmLabel: 'Delete everything',
                 onConfirm: () => void run(deleteAll),
               })}
+          busyText={isBusy ? 'Deleting…' : undefined}
           error={error}
           // A double tap on the first question must not answer the second.
           isConfirmBelow={question === 'last'}

@@ -9,6 +9,8 @@ type ConfirmSheetProps = {
   confirmLabel: string;
   cancelLabel?: string;
   error?: string;
+  /** Shown in place of the buttons while the confirmed work runs, which cannot be stopped. */
+  busyText?: string;
   isConfirmBelow?: boolean;
   onConfirm(): void;
   onCancel(): void;
@@ -20,10 +22,18 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel = 'Cancel',
   error,
+  busyText,
   isConfirmBelow,
   onConfirm,
   onCancel,
 }: ConfirmSheetProps) {
+  if (busyText) {
+    return (
+      <Sheet onClose={onCancel} title={title}>
+        <Notice title={busyText} tone="blue" />
+      </Sheet>
+    );
+  }
   const confirm = <Button label={confirmLabel} onPress={onConfirm} variant="primary" />;
   return (
     <Sheet onClose={onCancel} title={title}>

@@ -27,6 +27,7 @@ function where(filter: ObservationFilter, after?: ObservationSummary) {
   if (filter.type !== 'all') conditions.push(['type = ?', filter.type]);
   if (filter.from) conditions.push(['localDate >= ?', filter.from]);
   if (filter.to) conditions.push(['localDate <= ?', filter.to]);
+  if (filter.seqs) conditions.push([`seq ${IN_LIST}`, JSON.stringify(filter.seqs)]);
   if (after) conditions.push(['(observedMs, seq) < (?, ?)', after.observedMs, after.seq]);
   return {
     sql: `WHERE ${conditions.map(([sql]) => sql).join(' AND ')}`,
@@ -48,27 +49,31 @@ export const readSummaries = (seqs: number[]) =>
     JSON.stringify(seqs),
   ]);
 
-export async function readIds(filter: ObservationFilter): Promise<string[]> {
+/** Many values as one JSON array, which crosses from SQLite several times faster than rows do. */
+async function selectArray<T>(sql: string, params: (string | number)[]) {
+  const [row] = await selectAll<{ json: string }>(sql, params);
+  return JSON.parse(row?.json ?? '[]') as T[];
+}
+
+export function readIds(filter: ObservationFilter) {
   const { sql, params } = where(filter);
-  const rows = await selectAll<{ id: string }>(
-    `SELECT id FROM observations ${sql} ${NEWEST_FIRST}`,
+  return selectArray<string>(
+    `SELECT json_group_array(id) AS json FROM (SELECT id FROM observations ${sql} ${NEWEST_FIRST})`,
     params,
   );
-  return rows.map((row) => row.id);
 }
 
 export const hasRecords = async () =>
   (await selectAll('SELECT 1 FROM observations LIMIT 1')).length > 0;
 
-/** As one JSON text of whole numbers, which crosses from SQLite several times faster than rows do. */
 export async function readPoints(range: DateRange): Promise<RecordPoint[]> {
   const { sql, params } = where({ ...NO_FILTER, ...range });
-  const [row] = await selectAll<{ json: string }>(
+  // Whole numbers are the quickest to print and to parse.
+  const triples = await selectArray<[number, number, number]>(
     `SELECT json_group_array(json_array(seq, CAST(targetLat * 1e7 AS INTEGER), CAST(targetLon * 1e7 AS INTEGER))) AS json
      FROM observations ${sql}`,
     params,
   );
-  const triples = JSON.parse(row?.json ?? '[]') as [number, number, number][];
   return triples.map(([seq, lat, lon]) => ({ seq, lat: lat / 1e7, lon: lon / 1e7 }));
 }
 

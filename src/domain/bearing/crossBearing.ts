@@ -17,7 +17,7 @@ import { accuracyOf, observerOf } from './place';
 
 const MIN_ANGLE_DEG = 10;
 
-export type Crossing = { distanceM: number; errorM: number; angleDeg: number };
+type Crossing = { distanceM: number; errorM: number; angleDeg: number };
 
 /** Where the second station's ray crosses the first's, and how well. */
 export function crossBearings(first: Station, second: Station): Crossing | Refusal {

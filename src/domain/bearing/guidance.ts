@@ -6,7 +6,7 @@ import { describeTrueAzimuth } from './describe';
 /** However poor the fix, farther than this is not "there". */
 const MAX_ARRIVAL_M = 25;
 
-export type Guidance = { figure: string; line: string; azimuthDeg: number | null };
+type Guidance = { figure: string; line: string; azimuthDeg: number | null };
 
 /** The way to `goal`. On arrival it points along `look`, the bearing that was taken from there. */
 export function guidance(fix: Fix, goal: LatLon, look: Measurement | null): Guidance {

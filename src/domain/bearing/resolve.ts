@@ -28,7 +28,7 @@ import { observerOf } from './place';
 
 /** The day of capture and the settings, from which a missing declination follows. */
 export type CaptureContext = { when: Date; settings: DeclinationSettings };
-export type InputFault = Refusal & { field: 'place' | 'azimuth' | 'distance' | 'angle' | 'cross' };
+type InputFault = Refusal & { field: 'place' | 'azimuth' | 'distance' | 'angle' | 'cross' };
 
 export const NO_PLACE = 'There is no position yet. Pin one on the map or type it.';
 

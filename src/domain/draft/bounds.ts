@@ -13,7 +13,7 @@ import { withStation } from './draft';
 import type { Draft } from './draft.types';
 
 /** One ± behind the uncertainty radius that the user can change. */
-export type Bound = {
+type Bound = {
   label: string;
   unit: 'm' | '°';
   value: number;

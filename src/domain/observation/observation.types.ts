@@ -43,7 +43,12 @@ export type ObservationSummary = RecordGlance & { seq: number; observedMs: numbe
 
 /** Local dates as `yyyy-MM-dd`, inclusive; empty for no bound. */
 export type DateRange = { from: string; to: string };
-export type ObservationFilter = DateRange & { search: string; type: ObservationType | 'all' };
+export type ObservationFilter = DateRange & {
+  search: string;
+  type: ObservationType | 'all';
+  /** Only these rows. */
+  seqs?: number[];
+};
 
 export const ANY_DATE: DateRange = { from: '', to: '' };
 export const NO_FILTER: ObservationFilter = { ...ANY_DATE, search: '', type: 'all' };

@@ -7,6 +7,7 @@ import {
   formatMetres,
   formatRadius,
   formatWgs84,
+  groupDigits,
   type LatLon,
 } from '../geo';
 import type { Observation, ObservationRecord, RecordGlance } from './observation.types';
@@ -63,4 +64,5 @@ export function shareText(record: ObservationRecord): string {
   ].join('\n');
 }
 
-export const countOf = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+export const countOf = (count: number, noun: string) =>
+  `${groupDigits(count)} ${noun}${count === 1 ? '' : 's'}`;

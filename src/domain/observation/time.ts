@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
-export type WallTime = { date: string; time: string };
+type WallTime = { date: string; time: string };
 
 /** ISO 8601 with the device's UTC offset. */
 export const stampOf = (moment: Date | number) => formatISO(moment);
@@ -28,7 +28,7 @@ export function withWallTime(stamp: string, wall: WallTime): string {
   return local + offsetOf(isFromThisZone(stamp) ? stampOf(parseISO(local)) : stamp);
 }
 
-export const formatDay = (date: string) => format(parseISO(date), 'd MMM yyyy');
+const formatDay = (date: string) => format(parseISO(date), 'd MMM yyyy');
 
 export function formatStamp(stamp: string): string {
   const { date, time } = wallTimeOf(stamp);

@@ -14,7 +14,7 @@ import type { CapturedMedia } from '@/domain/media/media.types';
 const LIMIT_S = LIMITS.audioMinutes * 60;
 const AWAKE_TAG = 'recording';
 
-export type Recording = { startedMs: number; stop(): Promise<CapturedMedia> };
+type Recording = { startedMs: number; stop(): Promise<CapturedMedia> };
 export type Recorder = ReturnType<typeof useAudioRecorder>;
 
 export const askForMicrophone = async () => (await requestRecordingPermissionsAsync()).granted;

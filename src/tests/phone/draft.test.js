@@ -282,7 +282,7 @@ test('a screen that throws says so, and trying again brings the draft back', asy
   user.sees('Something went wrong');
   fault.mockRestore();
   await user.tap('Try again');
-  if (user.count('Resume')) await user.tap('Resume');
+  await user.tap('Resume');
   expect([user.field('Azimuth').props.value, user.field('Distance').props.value]).toEqual([
     '123',
     '200',
