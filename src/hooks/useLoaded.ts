@@ -8,14 +8,15 @@ type Loaded<T> = { stamp: string; data?: T; error?: string };
 
 /**
  * Loads from the records, again whenever they or `key` change, but only for a screen in front.
- * The last data stays until the next arrives, and `load` is given it.
+ * The last data stays until the next arrives, and `load` is given it. With `isEager`, the first load
+ * does not wait for the screen to come to the front.
  */
-export function useLoaded<T>(key: unknown, load: (previous: T | undefined) => Promise<T>) {
+export function useLoaded<T>(key: unknown, load: (previous: T | undefined) => Promise<T>, { isEager = false } = {}) {
   const revision = useRecordsStore((state) => state.revision);
   const [attempt, setAttempt] = useState(0);
   const [loaded, setLoaded] = useState<Loaded<T>>({ stamp: '' });
   const stamp = JSON.stringify([key, revision, attempt]);
-  const isDue = useIsFocused() && loaded.stamp !== stamp;
+  const isDue = (useIsFocused() || (isEager && loaded.stamp === '')) && loaded.stamp !== stamp;
   const start = useEffectEvent(() => load(loaded.data));
 
   useEffect(() => {

@@ -48,7 +48,7 @@ export function useRecordList(filter: ObservationFilter) {
   const [wanted, setWanted] = useState({ filterKey, count: PAGE_SIZE });
   if (wanted.filterKey !== filterKey) setWanted({ filterKey, count: PAGE_SIZE });
 
-  const loaded = useLoaded<Pages>(wanted, async (previous) => {
+  async function load(previous: Pages | undefined): Promise<Pages> {
     // After a change to the records, all that was shown is read again, so the list keeps its place.
     const kept =
       previous?.filterKey === filterKey && previous.revision === revision ? previous.rows : [];
@@ -62,7 +62,8 @@ export function useRecordList(filter: ObservationFilter) {
       isComplete: page.length < limit,
       isLogEmpty: rows.length === 0 && !(await hasRecords()),
     };
-  });
+  }
+  const loaded = useLoaded(wanted, load, { isEager: true });
 
   function loadMore() {
     const { data, isCurrent } = loaded;

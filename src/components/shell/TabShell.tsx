@@ -17,7 +17,7 @@ const TABS: { name: string; title: string; icon: IconName }[] = [
 export function TabShell() {
   const { bottom } = useSafeAreaInsets();
   const { card, border } = palettes.light;
-  // The other tabs are built in the background once the first has shown. They load nothing until opened.
+  // The other tabs are built in the background once the first has shown.
   const isFirstRender = useDeferredValue(false, true);
   return (
     <Tabs
