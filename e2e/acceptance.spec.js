@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 
-import { format, subDays } from 'date-fns';
+import { addDays, format } from 'date-fns';
 import Papa from 'papaparse';
 
 import { PHOTO, VIDEO } from './media';
@@ -9,7 +9,7 @@ import { expect, test } from './user';
 /** The day in the browser's zone, `offset` days from today. */
 function day(offset) {
   const today = new Date().toLocaleDateString('sv', { timeZone: 'Europe/Zurich' });
-  return subDays(`${today}T12:00`, -offset);
+  return addDays(`${today}T12:00`, offset);
 }
 const typed = (date) => format(date, 'yyyy-MM-dd');
 
@@ -40,7 +40,7 @@ test('3. Map display of a bearing', async ({ user, page }) => {
   await user.open();
   await user.saveBearing('Red Kite');
   await user.open('/map');
-  const observer = await user.centreOf(page.getByLabel('Observer of Red Kite'));
+  const observer = await user.centreOf(user.map().getByLabel('Observer of Red Kite'));
   const target = await user.centreOf(user.control('Red Kite'));
   const line = await user.centreOf(page.getByTestId('map-measure'));
   expect(target.x - observer.x).toBeGreaterThan(100);

@@ -19,7 +19,7 @@ test('a morning of ten bearings from one hide is one step from the tabs', async 
   await user.tap('Back');
   await user.tab('Map');
   await user.sees('10 observations');
-  await expect(user.page.getByTestId('map-measure')).toHaveCount(10);
+  await expect(user.map().getByTestId('map-measure')).toHaveCount(10);
 });
 
 test.describe(() => {

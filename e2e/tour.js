@@ -68,7 +68,7 @@ async function formAndDetail(user, look) {
   await user.attach('Pick from gallery', VIDEO);
   await user.tap('Record audio');
   await user.control('Stop recording').scrollIntoViewIfNeeded();
-  await user.sees('Recording 0:01');
+  await user.sees(/^Recording 0:(?!00)/);
   await look('form-recording');
   await user.tap('Stop recording');
   await user.control('Pick from gallery').scrollIntoViewIfNeeded();

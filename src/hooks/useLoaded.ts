@@ -11,7 +11,11 @@ type Loaded<T> = { stamp: string; data?: T; error?: string };
  * The last data stays until the next arrives, and `load` is given it. With `isEager`, the first load
  * does not wait for the screen to come to the front.
  */
-export function useLoaded<T>(key: unknown, load: (previous: T | undefined) => Promise<T>, { isEager = false } = {}) {
+export function useLoaded<T>(
+  key: unknown,
+  load: (previous: T | undefined) => Promise<T>,
+  { isEager = false } = {},
+) {
   const revision = useRecordsStore((state) => state.revision);
   const [attempt, setAttempt] = useState(0);
   const [loaded, setLoaded] = useState<Loaded<T>>({ stamp: '' });

@@ -101,9 +101,9 @@ export function MapCanvas(props: MapCanvasProps) {
         testID="map"
       >
         {renderer &&
-          isFocused &&
           (usesTiles ? (
-            <tileMap.Renderer {...renderer} onGiveUp={() => setUsesTiles(false)} />
+            // Google hears from its map for as long as it is mounted.
+            isFocused && <tileMap.Renderer {...renderer} onGiveUp={() => setUsesTiles(false)} />
           ) : (
             <GridMap {...renderer} />
           ))}
