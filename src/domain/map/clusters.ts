@@ -16,7 +16,7 @@ export const DRAW_ALL_UP_TO = 80;
 
 const levelOf = (view: Viewport) => Math.min(MAX_ZOOM, Math.round(view.zoom));
 
-/** For one zoom level only: building them all takes ten times as long, and most are never seen. */
+/** For one zoom level only: building them all takes several times as long, and most are never seen. */
 const clustered = (points: RecordPoint[], level: number) =>
   new Supercluster<RecordPoint>({
     radius: CLUSTER_RADIUS_PX,

@@ -1,9 +1,11 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import Papa from 'papaparse';
+
 import { NO_FILTER } from '@/domain/observation/observation.types';
 
-import { aDraft, someValues } from '../support/factories';
+import { aDraft, aRecord, someValues } from '../support/factories';
 import { filesOn } from '../support/phone';
 import { launchJobs, rowsOf } from '../support/process';
 import { photo, video } from '../support/standIns/media';
@@ -144,6 +146,20 @@ describe('an export', () => {
       await runExport(app, controller, (done) => done >= share && controller.abort()),
     ).toBeNull();
     expect(exportedFiles()).toEqual([]);
+  });
+
+  test('of more records than one batch holds each once, newest first', async () => {
+    const { strFromU8, unzipSync } = require('fflate');
+    const app = await launchJobs();
+    const subjects = Array.from({ length: 520 }, (_, index) => `Möwe ${index}`);
+    for (const subject of subjects) await app.writeRecord(aRecord({ subject }));
+    await (await runExport(app)).share();
+
+    const zip = unzipSync(fs.readFileSync(decodeURIComponent(phone.shared[0].pathname)));
+    const json = JSON.parse(strFromU8(zip['observations.json']));
+    const csv = Papa.parse(strFromU8(zip['observations.csv']).trim(), { header: true }).data;
+    for (const rows of [json, csv])
+      expect(rows.map((row) => row.subject).reverse()).toEqual(subjects);
   });
 
   test('never mixes with another of the same minute, and holds every stored field but no device path', async () => {
