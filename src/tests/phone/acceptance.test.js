@@ -1,9 +1,10 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { strFromU8, unzipSync } from 'fflate';
+import { strFromU8 } from 'fflate';
 
 import { launchApp } from '../support/app';
+import { sharedArchives } from '../support/archives';
 import { filesOn } from '../support/phone';
 import { rowsOf } from '../support/process';
 import { photo, video } from '../support/standIns/media';
@@ -163,7 +164,7 @@ test('8. Export', async () => {
 
   const [archive] = phone.shared;
   expect(path.basename(archive.pathname)).toBe('observations-20270106-0930.zip');
-  const entries = unzipSync(new Uint8Array(fs.readFileSync(decodeURIComponent(archive.pathname))));
+  const [entries] = sharedArchives();
   const media = rowsOf('SELECT * FROM media').map((row) => [
     `media/${row.observationId}/${path.basename(row.fileUri)}`,
     row.fileUri,

@@ -1,10 +1,12 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { strFromU8 } from 'fflate';
 import Papa from 'papaparse';
 
 import { NO_FILTER } from '@/domain/observation/observation.types';
 
+import { sharedArchives } from '../support/archives';
 import { aDraft, aRecord, someValues } from '../support/factories';
 import { filesOn } from '../support/phone';
 import { launchJobs, rowsOf } from '../support/process';
@@ -149,13 +151,12 @@ describe('an export', () => {
   });
 
   test('of more records than one batch holds each once, newest first', async () => {
-    const { strFromU8, unzipSync } = require('fflate');
     const app = await launchJobs();
     const subjects = Array.from({ length: 520 }, (_, index) => `Möwe ${index}`);
     for (const subject of subjects) await app.writeRecord(aRecord({ subject }));
     await (await runExport(app)).share();
 
-    const zip = unzipSync(fs.readFileSync(decodeURIComponent(phone.shared[0].pathname)));
+    const [zip] = sharedArchives();
     const json = JSON.parse(strFromU8(zip['observations.json']));
     const csv = Papa.parse(strFromU8(zip['observations.csv']).trim(), { header: true }).data;
     for (const rows of [json, csv])
@@ -163,15 +164,12 @@ describe('an export', () => {
   });
 
   test('never mixes with another of the same minute, and holds every stored field but no device path', async () => {
-    const { strFromU8, unzipSync } = require('fflate');
     const app = await withTwoRecords();
     await (await runExport(app)).share();
     await app.deleteRecord((await allRecords(app))[0]);
     await (await runExport(app)).share();
 
-    const [first, second] = phone.shared.map((url) =>
-      unzipSync(new Uint8Array(fs.readFileSync(decodeURIComponent(url.pathname)))),
-    );
+    const [first, second] = sharedArchives();
     expect([Object.keys(first).length, Object.keys(second).length]).toEqual([6, 4]);
     const json = strFromU8(second['observations.json']);
     const [record] = await allRecords(app);
