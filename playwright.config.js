@@ -3,7 +3,7 @@ const path = require('node:path');
 
 const { defineConfig } = require('@playwright/test');
 
-const PORT = 8765;
+const PORT = process.env.E2E_PORT ?? 8765;
 
 const chromium = process.env.PATH.split(path.delimiter)
   .flatMap((folder) =>
