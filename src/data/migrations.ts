@@ -45,4 +45,8 @@ export const MIGRATIONS = [
    );
    CREATE TABLE draft (id INTEGER PRIMARY KEY CHECK (id = 1), json TEXT NOT NULL);
    CREATE TABLE pendingDeletions (fileUri TEXT PRIMARY KEY NOT NULL, lastError TEXT);`,
+
+  `ALTER TABLE settings ADD azimuthErrorDeg REAL NOT NULL DEFAULT 5;
+   ALTER TABLE settings ADD mapLayer TEXT NOT NULL DEFAULT 'terrain';
+   ALTER TABLE settings ADD lastExportAt TEXT;`,
 ];

@@ -8,6 +8,10 @@ export type Settings = {
   /** The last choices in the bearing steps. */
   typedNorth: North;
   typedDistanceSource: 'estimate' | 'measured';
+  azimuthErrorDeg: number;
+  mapLayer: 'terrain' | 'satellite';
+  /** When "Export all" last made its ZIP. */
+  lastExportAt: string | null;
 };
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -16,4 +20,7 @@ export const DEFAULT_SETTINGS: Settings = {
   manualDeclinationDeg: 0,
   typedNorth: 'true',
   typedDistanceSource: 'estimate',
+  azimuthErrorDeg: 5,
+  mapLayer: 'terrain',
+  lastExportAt: null,
 };

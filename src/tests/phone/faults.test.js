@@ -8,8 +8,9 @@ import { NO_FILTER } from '@/domain/observation/observation.types';
 
 import { sharedArchives } from '../support/archives';
 import { aDraft, aRecord, someValues } from '../support/factories';
+import { launchJobs } from '../support/jobs';
 import { filesOn } from '../support/phone';
-import { launchJobs, rowsOf } from '../support/process';
+import { rowsOf } from '../support/process';
 import { photo, video } from '../support/standIns/media';
 
 const allRecords = async (app) => app.readRecords(await app.readIds(NO_FILTER));

@@ -5,8 +5,9 @@ import { NO_FILTER } from '@/domain/observation/observation.types';
 
 import { launchApp } from '../support/app';
 import { aRecord, BERN, NOW } from '../support/factories';
+import { launchJobs } from '../support/jobs';
 import { filesOn } from '../support/phone';
-import { launchJobs, rowsOf } from '../support/process';
+import { rowsOf } from '../support/process';
 import { photo } from '../support/standIns/media';
 
 const quick = (subject, observedAt = '2027-01-05T08:00:00+01:00', at = BERN) =>
