@@ -46,6 +46,7 @@ export function GridDrawing({ view, lines, areas }: GridDrawingProps) {
           fill="none"
           key={id}
           stroke={INKS.line[kind].color}
+          strokeDasharray={INKS.line[kind].dashes}
           strokeWidth={INKS.line[kind].width}
           testID={`map-${kind}`}
         />

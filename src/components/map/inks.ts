@@ -1,6 +1,6 @@
 import { palettes } from '@/theme';
 
-const { action, blue, text, muted, card } = palettes.light;
+const { action, blue, text, muted, outline, card } = palettes.light;
 
 /** Shared by both renderers. */
 export const INKS = {
@@ -12,5 +12,9 @@ export const INKS = {
   cluster: text,
   rim: card,
   wedge: 'rgba(217, 53, 42, 0.16)',
-  line: { measure: { color: action, width: 3 }, ray: { color: blue, width: 1.5 } },
+  line: {
+    measure: { color: action, width: 3, dashes: undefined },
+    ray: { color: blue, width: 1.5, dashes: undefined },
+    leftOut: { color: outline, width: 1.5, dashes: [6, 6] },
+  },
 };

@@ -96,6 +96,7 @@ function Renderer(props: RendererProps & { onGiveUp(): void }) {
             coordinates={points.map(toLatLng)}
             geodesic
             key={id}
+            lineDashPattern={INKS.line[kind].dashes}
             strokeColor={INKS.line[kind].color}
             strokeWidth={INKS.line[kind].width}
           />

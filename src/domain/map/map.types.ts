@@ -9,7 +9,8 @@ export type MapMarker = {
   count?: number;
   isSelected?: boolean;
 };
-export type MapLine = { id: string; points: LatLon[]; kind: 'measure' | 'ray' };
+/** `leftOut` is the ray of a bearing that the fit did not use. */
+export type MapLine = { id: string; points: LatLon[]; kind: 'measure' | 'ray' | 'leftOut' };
 export type MapArea = { id: string; points: LatLon[] };
 export type MapShapes = { markers: MapMarker[]; lines?: MapLine[]; areas?: MapArea[] };
 
