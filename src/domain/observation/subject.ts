@@ -17,7 +17,7 @@ const MAX_SUGGESTIONS = 8;
 export function suggestSubjects(recent: string[], typed: string): string[] {
   const key = searchKey(typed);
   return recent
-    .filter((subject) => subject !== typed && searchKey(subject).includes(key))
+    .filter((subject) => subject !== typed && searchSpellings(subject).includes(key))
     .slice(0, MAX_SUGGESTIONS);
 }
 
@@ -30,3 +30,15 @@ export const searchKey = (text: string) =>
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[øłđæœ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
+
+/**
+ * What a record stores to be searched: a `searchKey` is looked for in it. It holds each way to type
+ * the subject, one a line. Folding `ue` to `u` on both sides instead would lose the `elster` in
+ * `Blauelster`.
+ */
+export function searchSpellings(subject: string): string {
+  const key = subjectKey(subject);
+  const spelledOut = key.replace(/[äöüø]/g, '$&e');
+  const bare = (text: string) => text.replace(/'/g, '').replace(/-/g, ' ');
+  return [...new Set([key, spelledOut, bare(key), bare(spelledOut)].map(searchKey))].join('\n');
+}

@@ -19,3 +19,26 @@ export function normalise(typed: string): { text: string } | Refusal {
     .trim();
   return text ? { text } : { error: 'Nothing entered.' };
 }
+
+export const NOT_A_NUMBER: Refusal = { error: 'This is not a number.' };
+
+/** "About" in English, German, French and Italian. */
+const ABOUT = [
+  'about|approx(?:imately)?|around|roughly|or so|-?ish',
+  'ca?|[cz]ir[ck]a|etwa|ungef(?:ä|ae?)hr|rund',
+  'env(?:iron)?|[àa] peu pr[èe]s|approximativement|vers',
+  "all'incirca|pressappoco|più o meno",
+].join('|');
+/** `env. 300 m`, `± 300` */
+const ABOUT_BEFORE = new RegExp(String.raw`^(?:[~≈±]|(?:${ABOUT})(?![a-z])\.?)`);
+/** `300 m circa` */
+const ABOUT_AFTER = new RegExp(String.raw`(?<=[\d °]) ?(?:${ABOUT})\.?$`);
+
+/** A distance or an angle, in lower case and without its "about". */
+export function normaliseMeasure(typed: string): { text: string } | Refusal {
+  const clean = normalise(typed);
+  if ('error' in clean) return clean;
+  return {
+    text: clean.text.toLowerCase().replace(ABOUT_BEFORE, '').replace(ABOUT_AFTER, '').trim(),
+  };
+}
