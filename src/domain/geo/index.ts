@@ -1,6 +1,8 @@
 export * from './angles';
 export * from './format';
 export type * from './geo.types';
+export type { LocatedTarget, Ray, RayMiss } from './locate/locate.types';
+export { locateTarget } from './locate/locateTarget';
 export { fromLv95, toLv95 } from './lv95';
 export * from './parse/parseMeasure';
 export { parsePosition } from './parse/parsePosition';

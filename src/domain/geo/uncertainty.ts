@@ -7,8 +7,11 @@ export type UncertaintyInput = {
   distanceErrorM: number;
 };
 
-/** The sphere misses the ellipsoid by up to about this share of the distance. */
-const SPHERE_SHARE = 0.005;
+/** The sphere misses the ellipsoid by up to about this fraction of the distance. */
+export const SPHERE_ERROR_FRACTION = 0.005;
+
+/** The ± of a distance that was guessed by eye, or that states none. */
+export const ESTIMATE_ERROR_FRACTION = 0.25;
 
 /** Each source's share of the radius, in metres. */
 export function uncertaintyParts(input: UncertaintyInput) {
@@ -16,7 +19,7 @@ export function uncertaintyParts(input: UncertaintyInput) {
     observer: 2 * input.observerAccuracyM,
     azimuth: 2 * input.distanceM * Math.sin(toRad(input.azimuthErrorDeg) / 2),
     distance: input.distanceErrorM,
-    sphere: SPHERE_SHARE * input.distanceM,
+    sphere: SPHERE_ERROR_FRACTION * input.distanceM,
   };
 }
 

@@ -1,0 +1,99 @@
+import { LIMITS } from '@/config/limits';
+
+import { clamp } from '../angles';
+import type { Point, Sight } from './locate.types';
+import { misfitAt, type Matrix, type Misfit } from './misfit';
+import { cross, lengthOf, minus, moved } from './plane';
+
+const { max, min, sqrt } = Math;
+
+export type Fit = Misfit & { sights: Sight[]; at: Point };
+
+const MAX_STEPS = 40;
+const MAX_HALVINGS = 12;
+/** A fit is done when a step would gain less χ² than this. */
+const SETTLED = 1e-6;
+const MAX_STARTS = 10;
+/** In choosing starts, no sight counts as more than 4σ off, so a wild one cannot outvote the rest. */
+const WILD_CHI2 = 16;
+
+/** Nothing is less known than this, which keeps the weight of parallel sights invertible. */
+export const LEAST_WEIGHT = 1 / (4 * LIMITS.maxDistanceM) ** 2;
+
+function solve({ xx, xy, yy }: Matrix, pull: Point): Point {
+  const ridge = LEAST_WEIGHT + 1e-12 * (xx + yy);
+  const det = (xx + ridge) * (yy + ridge) - xy * xy;
+  return {
+    x: ((yy + ridge) * pull.x - xy * pull.y) / det,
+    y: ((xx + ridge) * pull.y - xy * pull.x) / det,
+  };
+}
+
+export function fitAt(sights: Sight[], at: Point): Fit {
+  const { chi2, weight, pull } = misfitAt(sights, at);
+  return { chi2, weight, pull, sights, at };
+}
+
+export const bestOf = (fits: Fit[]) =>
+  fits.reduce((best, next) => (next.chi2 < best.chi2 ? next : best));
+
+/** One Gauss–Newton step, halved until it goes downhill. Null at the bottom. */
+function stepDown(fit: Fit): Fit | null {
+  const step = solve(fit.weight, fit.pull);
+  if (step.x * fit.pull.x + step.y * fit.pull.y < SETTLED) return null;
+  let times = min(1, LIMITS.maxDistanceM / lengthOf(step));
+  for (let halvings = 0; halvings < MAX_HALVINGS; halvings++, times /= 2) {
+    const next = fitAt(fit.sights, moved(fit.at, step, times));
+    if (next.chi2 < fit.chi2) return next;
+  }
+  return null;
+}
+
+/** The least χ², downhill from the best of the starts. */
+export function bestFit(sights: Sight[], starts: Point[]): Fit {
+  let fit = bestOf(starts.map((start) => fitAt(sights, start)));
+  for (let steps = 0; steps < MAX_STEPS; steps++) {
+    const next = stepDown(fit);
+    if (!next) break;
+    fit = next;
+  }
+  return fit;
+}
+
+function crossingOf(a: Sight, b: Sight): Point[] {
+  const base = minus(b.start, a.start);
+  const sine = cross(a.heading, b.heading);
+  const [alongA, alongB] = [cross(base, b.heading) / sine, cross(base, a.heading) / sine];
+  const isAhead = min(alongA, alongB) > 0 && alongA < 2 * LIMITS.maxDistanceM;
+  return isAhead ? [moved(a.start, a.heading, alongA)] : [];
+}
+
+/** χ² has more than one hollow, so fits start from the likeliest crossings and given distances. */
+export function startsFor(sights: Sight[]): Point[] {
+  const places = sights.flatMap((sight, at) => [
+    moved(sight.start, sight.heading, sight.range?.metres ?? 100),
+    ...sights.slice(0, at).flatMap((other) => crossingOf(sight, other)),
+  ]);
+  const singles = sights.map((sight) => [sight]);
+  const doubt = (place: Point) =>
+    singles.reduce((sum, single) => sum + min(WILD_CHI2, misfitAt(single, place).chi2), 0);
+  return places
+    .map((place) => ({ place, doubt: doubt(place) }))
+    .sort((a, b) => a.doubt - b.doubt)
+    .slice(0, MAX_STARTS)
+    .map(({ place }) => place);
+}
+
+/** Azimuths and distances beyond the two that a place takes. */
+export const spareReadings = ({ sights }: Fit) =>
+  sights.reduce((sum, sight) => sum + (sight.range ? 2 : 1), -2);
+
+/**
+ * By how much the variances must have been understated, and never less than 1. Honest ± values give
+ * χ² = ν ± √(2ν) for ν spare readings. From one such deviation above ν to three, this rises to χ²/ν.
+ */
+export function disagreement(fit: Fit): number {
+  const spare = max(1, spareReadings(fit));
+  const deviations = (fit.chi2 - spare) / sqrt(2 * spare);
+  return 1 + clamp((deviations - 1) / 2, 0, 1) * (fit.chi2 / spare - 1);
+}
