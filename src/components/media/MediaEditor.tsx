@@ -63,6 +63,7 @@ export function MediaEditor({ items }: { items: MediaItem[] }) {
                   icon="trash-outline"
                   name={`Remove ${mediaName(item, index)}`}
                   onPress={() => removeMedia(item.id)}
+                  undoes
                 />
               </View>
             </View>

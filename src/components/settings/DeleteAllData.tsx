@@ -48,8 +48,6 @@ export function DeleteAllData() {
               })}
           busyText={isBusy ? 'Deleting…' : undefined}
           error={error}
-          // A double tap on the first question must not answer the second.
-          isConfirmBelow={question === 'last'}
           onCancel={close}
         />
       )}

@@ -12,10 +12,19 @@ type ButtonProps = {
   icon?: IconName;
   variant?: 'primary' | 'secondary' | 'danger';
   disabled?: boolean;
+  /** As on `Touch`. The danger variant implies it. */
+  undoes?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
-export function Button({ label, icon, variant = 'secondary', style, ...rest }: ButtonProps) {
+export function Button({
+  label,
+  icon,
+  variant = 'secondary',
+  undoes = variant === 'danger',
+  style,
+  ...rest
+}: ButtonProps) {
   const palette = usePalette();
   const isPrimary = variant === 'primary';
   const tone = isPrimary ? 'onAction' : variant === 'danger' ? 'coral' : 'text';
@@ -23,7 +32,7 @@ export function Button({ label, icon, variant = 'secondary', style, ...rest }: B
     ? { backgroundColor: palette.action, borderColor: palette.action, minHeight: 56 }
     : { backgroundColor: palette.card, borderColor: palette.border };
   return (
-    <Touch {...rest} name={label} style={[styles.button, look, style]}>
+    <Touch {...rest} name={label} style={[styles.button, look, style]} undoes={undoes}>
       {icon && <Icon name={icon} tone={tone} />}
       <Txt isCentred tone={tone} variant={isPrimary ? 'heading' : 'strong'}>
         {label}
@@ -32,7 +41,7 @@ export function Button({ label, icon, variant = 'secondary', style, ...rest }: B
   );
 }
 
-type RoundButtonProps = { name: string; icon: IconName; onPress(): void };
+type RoundButtonProps = { name: string; icon: IconName; undoes?: boolean; onPress(): void };
 
 export function RoundButton({ icon, ...rest }: RoundButtonProps) {
   const palette = usePalette();

@@ -11,7 +11,6 @@ type ConfirmSheetProps = {
   error?: string;
   /** Shown in place of the buttons while the confirmed work runs, which cannot be stopped. */
   busyText?: string;
-  isConfirmBelow?: boolean;
   onConfirm(): void;
   onCancel(): void;
 };
@@ -23,7 +22,6 @@ export function ConfirmSheet({
   cancelLabel = 'Cancel',
   error,
   busyText,
-  isConfirmBelow,
   onConfirm,
   onCancel,
 }: ConfirmSheetProps) {
@@ -34,14 +32,12 @@ export function ConfirmSheet({
       </Sheet>
     );
   }
-  const confirm = <Button label={confirmLabel} onPress={onConfirm} variant="primary" />;
   return (
     <Sheet onClose={onCancel} title={title}>
       <Txt>{text}</Txt>
       {error && <Notice text={error} title="That did not work" tone="coral" />}
-      {!isConfirmBelow && confirm}
-      <Button label={cancelLabel} onPress={onCancel} />
-      {isConfirmBelow && confirm}
+      <Button label={confirmLabel} onPress={onConfirm} undoes variant="primary" />
+      <Button label={cancelLabel} onPress={onCancel} undoes />
     </Sheet>
   );
 }

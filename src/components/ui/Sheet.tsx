@@ -8,6 +8,20 @@ import { RoundButton } from './Button';
 import { FormScroll } from './FormScroll';
 import { Row } from './Layout';
 import { Txt } from './Txt';
+import { useRest } from './useRest';
+
+/** The second half of a double tap must not close what the first half opened. */
+function Scrim({ onPress }: { onPress(): void }) {
+  return (
+    <Pressable
+      aria-hidden
+      disabled={useRest()}
+      onPress={onPress}
+      style={StyleSheet.absoluteFill}
+      tabIndex={-1}
+    />
+  );
+}
 
 type SheetProps = { title: string; onClose(): void; scrolls?: boolean; children: ReactNode };
 
@@ -28,7 +42,7 @@ export function Sheet({ title, onClose, scrolls = true, children }: SheetProps) 
           behavior="padding"
           style={[styles.scrim, { paddingTop: insets.top + space.xl }]}
         >
-          <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} tabIndex={-1} />
+          <Scrim onPress={onClose} />
           <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
             <Row style={styles.header}>
               <Txt role="heading" style={styles.title} variant="title">

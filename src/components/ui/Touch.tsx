@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -8,17 +9,52 @@ import {
 
 import { TOUCH_PX, usePalette } from '@/theme';
 
+import { countTap, useRest } from './useRest';
+
 const PRESSED_OPACITY = 0.7;
 
-/** A control cannot be written without its name. */
-type TouchProps = Omit<PressableProps, 'style'> & { name: string; style?: StyleProp<ViewStyle> };
+type TouchProps = Omit<PressableProps, 'style'> & {
+  /** A control cannot be written without its name. */
+  name: string;
+  /** It destroys or undoes something, so the second half of a double tap must not reach it. */
+  undoes?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
 
-export function Touch({ name, role = 'button', disabled, style, ...rest }: TouchProps) {
+export function Touch({ undoes, ...rest }: TouchProps) {
+  return undoes ? <RestingTouch {...rest} /> : <PlainTouch {...rest} />;
+}
+
+function RestingTouch(props: TouchProps) {
+  const [place, setPlace] = useState('');
+  return (
+    <PlainTouch
+      {...props}
+      isResting={useRest(`${props.name} ${place}`)}
+      onLayout={({ nativeEvent: { layout } }) => setPlace(`${layout.x} ${layout.y}`)}
+    />
+  );
+}
+
+/** A rest is too short to be drawn: the control would flicker. */
+function PlainTouch({
+  name,
+  role = 'button',
+  disabled,
+  isResting,
+  style,
+  onPress,
+  ...rest
+}: TouchProps & { isResting?: boolean }) {
   return (
     <Pressable
       {...rest}
       aria-label={name}
-      disabled={disabled}
+      disabled={disabled || isResting}
+      onPress={(event) => {
+        countTap();
+        onPress?.(event);
+      }}
       role={role}
       style={({ pressed }) => [
         styles.touch,
@@ -38,7 +74,10 @@ export function TouchOver({ name, onPress }: TouchOverProps) {
   return (
     <Pressable
       aria-label={name}
-      onPress={onPress}
+      onPress={() => {
+        countTap();
+        onPress();
+      }}
       role="button"
       style={({ pressed }) => [
         StyleSheet.absoluteFill,
@@ -49,7 +88,13 @@ export function TouchOver({ name, onPress }: TouchOverProps) {
 }
 
 const styles = StyleSheet.create({
-  touch: { justifyContent: 'center', minHeight: TOUCH_PX, minWidth: TOUCH_PX },
+  // In a browser, a tap on a disabled control would fall through to the one under it.
+  touch: {
+    justifyContent: 'center',
+    minHeight: TOUCH_PX,
+    minWidth: TOUCH_PX,
+    pointerEvents: 'auto',
+  },
   pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: 0.45 },
 });

@@ -37,10 +37,20 @@ export async function launchApp(initialUrl = '/') {
 
     async tap(...names) {
       for (const name of names) {
+        // A control that undoes something rests for a moment, which a person's aim outlasts.
+        if (last(name).props.accessibilityState?.disabled)
+          await user.wait(require('@/components/ui/useRest').REST_MS);
         fireEvent.press(last(name));
         user.taps++;
         await user.wait();
       }
+    },
+
+    /** Two taps 180 ms apart. The second lands on whatever has taken the first one's place. */
+    async doubleTap(name, successor = name) {
+      await user.tap(name);
+      await user.wait(90);
+      await user.does(() => fireEvent.press(last(successor)));
     },
 
     async fill(fields) {
