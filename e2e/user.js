@@ -71,6 +71,30 @@ export class User {
     for (const text of texts) await expect(this.text(text).first()).toBeVisible();
   }
 
+  /** Wholly inside the viewport, with nothing on top of it, and without the test scrolling there. */
+  async seesInView(target) {
+    const element = (target.evaluate ? target : this.text(target)).last();
+    await expect(element).toBeInViewport({ ratio: 0.99 });
+    const isUncovered = (node) => {
+      const { left, width, top, bottom } = node.getBoundingClientRect();
+      return [top + 2, bottom - 2].every((y) =>
+        node.contains(document.elementFromPoint(left + width / 2, y)),
+      );
+    };
+    await expect.poll(() => element.evaluate(isUncovered)).toBe(true);
+  }
+
+  /** Two taps 180 ms apart on one spot, whatever is there by the second. */
+  async doubleTap(name, position) {
+    const control = this.control(name);
+    await control.click({ trial: true });
+    const { x, y, width, height } = await control.boundingBox();
+    const spot = [x + (position?.x ?? width / 2), y + (position?.y ?? height / 2)];
+    await this.page.mouse.click(...spot);
+    await this.page.waitForTimeout(180);
+    await this.page.mouse.click(...spot);
+  }
+
   async tab(name) {
     await this.page.getByRole('tab', { name, exact: true }).click();
   }

@@ -1,5 +1,5 @@
 import { Button } from './Button';
-import { Notice } from './Notice';
+import { Answer, Notice } from './Notice';
 import { Sheet } from './Sheet';
 import { Txt } from './Txt';
 
@@ -35,7 +35,7 @@ export function ConfirmSheet({
   return (
     <Sheet onClose={onCancel} title={title}>
       <Txt>{text}</Txt>
-      {error && <Notice text={error} title="That did not work" tone="coral" />}
+      {error && <Answer text={error} title="That did not work" tone="coral" />}
       <Button label={confirmLabel} onPress={onConfirm} undoes variant="primary" />
       <Button label={cancelLabel} onPress={onCancel} undoes />
     </Sheet>

@@ -1,9 +1,9 @@
-import { use, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { corner, space, TOUCH_PX, usePalette } from '@/theme';
 
-import { FocusContext } from './FormScroll';
+import { useKeptInView } from './FormScroll';
 import { Row } from './Layout';
 import { Txt } from './Txt';
 
@@ -19,24 +19,17 @@ type FieldProps = Omit<TextInputProps, 'style' | 'onBlur'> & {
 
 export function Field({ label, error, unit, isLarge, beside, onBlur, ...input }: FieldProps) {
   const palette = usePalette();
-  const reportFocus = use(FocusContext);
-  const box = useRef<View>(null);
   const [hasFocus, setHasFocus] = useState(false);
+  const inView = useKeptInView(hasFocus ? (error ?? '') : null);
   const borderColor = error ? palette.coral : hasFocus ? palette.blue : palette.outline;
 
   function onFocusChange(isFocused: boolean) {
     setHasFocus(isFocused);
-    reportFocus(isFocused ? box.current : null);
     if (!isFocused) onBlur?.();
   }
 
   return (
-    <View
-      collapsable={false}
-      onLayout={() => hasFocus && reportFocus(box.current)}
-      ref={box}
-      style={styles.field}
-    >
+    <View {...inView} style={styles.field}>
       <Txt tone="muted" variant="label">
         {label}
       </Txt>

@@ -1,4 +1,4 @@
-import { createContext, useRef, type ReactNode } from 'react';
+import { createContext, use, useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import {
   ScrollView,
   View,
@@ -9,32 +9,53 @@ import {
 
 import { space } from '@/theme';
 
-/** A field tells its scroll view that it has the focus, or with null that it has lost it. */
-export const FocusContext = createContext<(field: View | null) => void>(() => undefined);
+type Keeper = { keep(view: View): () => void; refresh(view: View | null): void };
+
+const KeeperContext = createContext<Keeper | null>(null);
+
+/**
+ * Props for a `View` that its page or sheet scrolls into view whenever `reason` changes, and keeps
+ * there when the keyboard takes its room. Null is no reason. The latest to ask wins.
+ */
+export function useKeptInView(reason: string | null) {
+  const keeper = use(KeeperContext);
+  const ref = useRef<View>(null);
+  useEffect(
+    () => (reason !== null && ref.current ? keeper?.keep(ref.current) : undefined),
+    [keeper, reason],
+  );
+  return { ref, collapsable: false, onLayout: () => keeper?.refresh(ref.current) };
+}
 
 type FormScrollProps = { children: ReactNode; contentStyle: StyleProp<ViewStyle> };
 
-/** Keeps the focused field and its error in view when the keyboard or the content takes its room. */
 export function FormScroll({ children, contentStyle }: FormScrollProps) {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const focused = useRef<View | null>(null);
+  const kept = useRef<View[]>([]);
   const visible = useRef({ top: 0, height: 0 });
 
-  function reveal() {
+  const reveal = useCallback(() => {
     if (!content.current) return;
-    focused.current?.measureLayout(content.current, (_x, y, _width, height) => {
+    kept.current.at(-1)?.measureLayout(content.current, (_x, y, _width, height) => {
       const lowest = y + height + space.sm - visible.current.height;
       const top = Math.min(y, Math.max(visible.current.top, lowest));
       if (visible.current.height > 0 && top !== visible.current.top)
         scroll.current?.scrollTo({ y: top, animated: false });
     });
-  }
+  }, []);
 
-  function onFocus(field: View | null) {
-    focused.current = field;
-    reveal();
-  }
+  const keeper = useMemo<Keeper>(
+    () => ({
+      keep(view) {
+        kept.current.push(view);
+        reveal();
+        return () => void (kept.current = kept.current.filter((other) => other !== view));
+      },
+      refresh: (view) => view === kept.current.at(-1) && reveal(),
+    }),
+    [reveal],
+  );
 
   function onLayout({ nativeEvent }: LayoutChangeEvent) {
     visible.current.height = nativeEvent.layout.height;
@@ -51,7 +72,7 @@ export function FormScroll({ children, contentStyle }: FormScrollProps) {
       tabIndex={0}
     >
       <View collapsable={false} ref={content} style={contentStyle}>
-        <FocusContext value={onFocus}>{children}</FocusContext>
+        <KeeperContext value={keeper}>{children}</KeeperContext>
       </View>
     </ScrollView>
   );

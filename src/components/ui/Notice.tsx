@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { corner, space, usePalette, type Tone } from '@/theme';
 
+import { useKeptInView } from './FormScroll';
 import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
 import { Txt } from './Txt';
@@ -40,6 +41,15 @@ export function Notice({ title, text, tone = 'amber', picture, children }: Notic
       </Row>
       {children}
     </Stack>
+  );
+}
+
+/** A notice that answers a tap. It brings itself into view, or the tap would seem to do nothing. */
+export function Answer(props: NoticeProps) {
+  return (
+    <View {...useKeptInView(`${props.title} ${props.text}`)}>
+      <Notice {...props} />
+    </View>
   );
 }
 

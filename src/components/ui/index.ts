@@ -7,7 +7,7 @@ export { Icon, type IconName } from './Icon';
 export { Cluster, Row, Stack } from './Layout';
 export { Meter } from './Meter';
 export { NextStep } from './NextStep';
-export { Notice } from './Notice';
+export { Answer, Notice } from './Notice';
 export { Page } from './Page';
 export { Fact, FigureCard, Hero, Panel } from './Panel';
 export { Sheet } from './Sheet';
