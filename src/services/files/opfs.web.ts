@@ -17,10 +17,29 @@ export const readFile = (path: string): Promise<File | null> =>
     .then(async ({ folder, name }) => (await folder.getFileHandle(name)).getFile())
     .catch(nullIfMissing);
 
-export async function writeFile(path: string, content: ReadableStream, signal?: AbortSignal) {
+export async function existingFile(path: string) {
+  const file = await readFile(path);
+  if (!file) throw new Error('A file has disappeared.');
+  return file;
+}
+
+export async function openForWriting(path: string) {
   const { folder, name } = await locate(path, true);
-  const handle = await folder.getFileHandle(name, { create: true });
-  await content.pipeTo(await handle.createWritable(), { signal });
+  return (await folder.getFileHandle(name, { create: true })).createWritable();
+}
+
+export async function writeFile(path: string, content: ReadableStream, signal?: AbortSignal) {
+  await content.pipeTo(await openForWriting(path), { signal });
+}
+
+/** Browsers have `move`, though TypeScript's library lacks it. */
+type Movable = FileSystemFileHandle & {
+  move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
+};
+
+export async function moveFile(fromPath: string, toPath: string) {
+  const [from, to] = await Promise.all([locate(fromPath, false), locate(toPath, true)]);
+  await ((await from.folder.getFileHandle(from.name)) as Movable).move(to.folder, to.name);
 }
 
 export async function removeEntry(path: string) {

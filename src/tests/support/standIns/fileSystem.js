@@ -39,6 +39,25 @@ class Directory extends Entry {
 }
 
 class File extends Entry {
+  /** Chooses the bytes in `phone.nextFile`. iOS hands over a copy, and Android the user's own file. */
+  static async pickFileAsync() {
+    const { phone } = globalThis;
+    if (!phone.nextFile) return { result: null, canceled: true };
+    const isCopy = require('react-native').Platform.OS === 'ios';
+    const result = new File({ path: phone.home }, 'tmp/Inbox/picked.zip');
+    if (isCopy) {
+      fs.mkdirSync(path.dirname(result.path), { recursive: true });
+      fs.writeFileSync(result.path, phone.nextFile);
+      return { result, canceled: false };
+    }
+    const bytes = phone.nextFile;
+    async function copy(target) {
+      operate('copy the picked file');
+      fs.writeFileSync(target.path, bytes, { flag: 'wx' });
+    }
+    return { result: { uri: 'content://picked', size: bytes.length, copy }, canceled: false };
+  }
+
   get parentDirectory() {
     return new Directory({ path: path.dirname(this.path) });
   }
@@ -55,6 +74,23 @@ class File extends Entry {
   write(text, { append } = {}) {
     operate(`write ${this.path}`);
     fs.writeFileSync(this.path, text, { flag: append ? 'a' : 'w' });
+  }
+
+  async text() {
+    operate(`read ${this.path}`);
+    return fs.readFileSync(this.path, 'utf8');
+  }
+
+  open() {
+    operate(`read ${this.path}`);
+    const descriptor = fs.openSync(this.path);
+    return {
+      readBytes(length) {
+        const bytes = new Uint8Array(length);
+        return bytes.slice(0, fs.readSync(descriptor, bytes));
+      },
+      close: () => fs.closeSync(descriptor),
+    };
   }
 
   async copy(target) {
@@ -85,4 +121,4 @@ const Paths = {
   },
 };
 
-module.exports = { Directory, File, Paths };
+module.exports = { Directory, File, FileMode: { ReadOnly: 'r' }, Paths };
