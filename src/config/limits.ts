@@ -3,6 +3,8 @@ export const LIMITS = {
   maxDistanceM: 50_000,
   maxSlopeDeg: 89,
   maxAzimuthErrorDeg: 90,
+  bearings: 20,
+  openBearings: 100,
   typedChars: 2_000,
   subjectChars: 120,
   behaviourChars: 500,
