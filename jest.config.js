@@ -17,6 +17,8 @@ const onPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/src/tests/phone/**/*.test.js'],
+  runtime: '<rootDir>/src/tests/support/runtime.js',
+  clearMocks: true,
   setupFilesAfterEnv: ['<rootDir>/src/tests/support/setupPhone.js'],
 });
 

@@ -7,11 +7,10 @@ export async function launchApp(initialUrl = '/') {
   const { act, fireEvent } = library;
   const { phone } = globalThis;
   const now = phone.launch === 1 ? Date.parse('2027-01-06T09:30:00+01:00') : Date.now();
-  library.renderRouter('./app', { initialUrl });
+  globalThis.closeApp = library.renderRouter('./app', { initialUrl }).unmount;
   // Rendering installs a new fake clock.
   jest.advanceTimersByTime(0);
   jest.setSystemTime(now);
-  globalThis.closeApp = library.cleanup;
 
   const last = (name) => library.screen.getAllByLabelText(name).at(-1);
 

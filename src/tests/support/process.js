@@ -1,4 +1,4 @@
-/** Ends the app as the system would, without warning, and gives the next `require` a fresh process. */
+/** Ends the app as the system would, without warning, and gives the next `require` a fresh app. */
 export function restartProcess() {
   const { phone } = globalThis;
   phone.launch++;
@@ -8,7 +8,8 @@ export function restartProcess() {
   jest.resetModules();
   Object.assign(phone, { isHalted: false, fault: null });
 
-  const { AppState } = require('react-native');
+  const { AppState, DeviceEventEmitter } = require('react-native');
+  DeviceEventEmitter.emit('keyboardDidHide', {});
   const listeners = new Set();
   AppState.currentState = 'active';
   AppState.addEventListener = (_, listener) =>

@@ -2,7 +2,7 @@ const fs = require('node:fs');
 
 const { newPhone } = require('./phone');
 
-// Every launch loads the testing library anew, so the harness cleans up itself.
+// The harness closes the app itself, since a test may launch it several times.
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
 
 jest.mock('../../../node_modules/expo-sqlite/build/ExpoSQLite', () => require('./standIns/sqlite'));
@@ -23,6 +23,8 @@ jest.mock('@expo/ui/community/datetime-picker', () => ({
   DateTimePicker: (props) =>
     require('react').createElement('DateTimePicker', { ...props, testID: 'picker' }),
 }));
+// The router imports these for toolbars that the app does not have, and each view takes long to mock.
+jest.mock('@expo/ui/jetpack-compose', () => ({}));
 jest.mock('expo-crypto', () => ({
   getRandomValues: (array) => require('node:crypto').randomFillSync(array),
 }));
@@ -92,6 +94,7 @@ beforeEach(() => {
 
 afterEach(() => {
   globalThis.closeApp?.();
+  globalThis.closeApp = undefined;
   jest.clearAllTimers();
   globalThis.phone.database?.close();
   fs.rmSync(globalThis.phone.home, { recursive: true });
