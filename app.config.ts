@@ -8,6 +8,8 @@ const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
 const APP_ID = 'app.birdobservationbearing';
 const NAVY = '#0D1B2A';
 const microphonePermission = 'Records calls, songs and the sound of videos for an observation.';
+/** Nobody is asked, but the App Store refuses a build that links Core Motion and states no purpose. */
+const motionPermission = 'Warns when the phone is tilted too far to take an observation’s bearing.';
 
 const config: ExpoConfig = {
   name: 'Bird Observation Bearing',
@@ -33,6 +35,8 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-sqlite',
+    // Built with Xcode 27, an app with no scene manifest crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { backgroundColor: NAVY, image: './assets/mark.png', imageWidth: 220 }],
     [
       'expo-location',
@@ -41,10 +45,10 @@ const config: ExpoConfig = {
           'Finds where you stand and which way you point. Your position stays on this phone.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: motionPermission,
       },
     ],
-    ['expo-sensors', { motionPermission: false }],
+    ['expo-sensors', { motionPermission }],
     [
       'expo-image-picker',
       {

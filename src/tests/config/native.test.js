@@ -79,10 +79,18 @@ describe.each([
       'Camera',
       'LocationWhenInUse',
       'Microphone',
+      'Motion',
       'PhotoLibrary',
     ]);
     for (const [, , text] of ours) expect(text).toMatch(/observation|where you stand/);
     expect(plist()).not.toMatch(/UIBackgroundModes<\/key>\s*<array>\s*<string>/);
+  });
+
+  test('start iOS in a scene, without which a build from Xcode 27 crashes', () => {
+    expect(plist()).toMatch(/UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/);
+    expect(read('ios/BirdObservationBearing/AppDelegate.swift')).toContain(
+      'ExpoReactNativeFactoryProvider',
+    );
   });
 
   test('hold Google’s keys only if they were given', () => {
