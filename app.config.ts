@@ -17,7 +17,7 @@ const config: ExpoConfig = {
   scheme: 'birdbearing',
   version,
   orientation: 'portrait',
-  userInterfaceStyle: 'light',
+  userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: { bundleIdentifier: APP_ID, supportsTablet: false },
   android: {

@@ -1,8 +1,11 @@
 import { createContext, use } from 'react';
+import { useColorScheme } from 'react-native';
 
 const light = {
   page: '#F4F6F8',
   card: '#FFFFFF',
+  /** What stands on the hero card takes the dark palette in both schemes. */
+  hero: '#0D1B2A',
   well: '#EBEFF4',
   border: '#E1E7EE',
   outline: '#7D8A9C',
@@ -28,6 +31,7 @@ const dark: Palette = {
   ...light,
   page: '#0D1B2A',
   card: '#18283A',
+  hero: '#14335A',
   well: '#24374C',
   border: '#2A3D53',
   outline: '#71849B',
@@ -41,11 +45,14 @@ const dark: Palette = {
   amberTint: '#3B3019',
   green: '#62DDA6',
   greenTint: '#143A33',
+  scrim: 'rgba(0, 0, 0, 0.7)',
 };
 
 export const palettes = { light, dark };
 export type Tone = 'coral' | 'blue' | 'amber' | 'green';
 
-/** A dark surface provides its palette to all that stands on it. */
+export const useSystemScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+
+/** The window provides the system's palette, and a surface that is always dark its own. */
 export const PaletteContext = createContext(light);
 export const usePalette = () => use(PaletteContext);

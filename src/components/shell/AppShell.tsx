@@ -1,23 +1,21 @@
 import { Stack } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NextStep, Page } from '@/components/ui';
 import { useLaunch } from '@/hooks/useLaunch';
 import { system } from '@/services/system/system';
-import { MAX_WIDTH_PX, palettes } from '@/theme';
+import { MAX_WIDTH_PX } from '@/theme';
 
 import { ResumeOffer } from '../draft/ResumeOffer';
+import { AppWindow } from './AppWindow';
 import { covering } from './covering';
 
 export function AppShell() {
   const { isReady, error, retry } = useLaunch();
   const { bottom } = useSafeAreaInsets();
   return (
-    <GestureHandlerRootView style={styles.window}>
-      <StatusBar style="dark" />
+    <AppWindow>
       {/* Once for all screens: one that mounts while the keyboard is open would never hear of it.
           Edge to edge, Android no longer resizes for the keyboard, so both platforms pad. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.app}>
@@ -39,11 +37,10 @@ export function AppShell() {
           </Page>
         )}
       </KeyboardAvoidingView>
-    </GestureHandlerRootView>
+    </AppWindow>
   );
 }
 
 const styles = StyleSheet.create({
-  window: { alignItems: 'center', backgroundColor: palettes.light.page, flex: 1 },
-  app: { flex: 1, maxWidth: MAX_WIDTH_PX, width: '100%' },
+  app: { alignSelf: 'center', flex: 1, maxWidth: MAX_WIDTH_PX, width: '100%' },
 });

@@ -2,6 +2,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 
 import { NextStep, Page } from '@/components/ui';
 
+import { AppWindow } from './AppWindow';
 import { leavePage, openCapture } from './navigation';
 
 type LoadFailureProps = { error: string; retry(): void };
@@ -19,12 +20,14 @@ export function LoadFailure({ error, retry }: LoadFailureProps) {
 
 export function Crashed({ error, retry }: ErrorBoundaryProps) {
   return (
-    <Page title="Something went wrong">
-      <LoadFailure
-        error={`Your records and what you were entering are kept.\n\n${error.message}`}
-        retry={() => void retry()}
-      />
-    </Page>
+    <AppWindow>
+      <Page title="Something went wrong">
+        <LoadFailure
+          error={`Your records and what you were entering are kept.\n\n${error.message}`}
+          retry={() => void retry()}
+        />
+      </Page>
+    </AppWindow>
   );
 }
 

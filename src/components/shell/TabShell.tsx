@@ -3,7 +3,7 @@ import { useDeferredValue } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Txt, type IconName } from '@/components/ui';
-import { palettes, space } from '@/theme';
+import { space, usePalette } from '@/theme';
 
 import { covering } from './covering';
 
@@ -16,7 +16,7 @@ const TABS: { name: string; title: string; icon: IconName }[] = [
 
 export function TabShell() {
   const { bottom } = useSafeAreaInsets();
-  const { card, border } = palettes.light;
+  const { card, border } = usePalette();
   // The other tabs are built in the background once the first has shown.
   const isFirstRender = useDeferredValue(false, true);
   return (

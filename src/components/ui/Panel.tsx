@@ -33,9 +33,10 @@ type HeroProps = {
 
 /** The screen's one navy card, with its action along the lower edge. */
 export function Hero({ children, action }: HeroProps) {
+  const { hero } = usePalette();
   return (
     <PaletteContext value={palettes.dark}>
-      <View style={styles.hero}>
+      <View style={[styles.hero, { backgroundColor: hero }]}>
         <Stack gap="sm" style={styles.heroBody}>
           {children}
         </Stack>
@@ -82,7 +83,6 @@ export function FigureCard(props: FactProps) {
 const styles = StyleSheet.create({
   panel: { borderRadius: corner.lg, borderWidth: 1, boxShadow: shadow.card, padding: space.lg },
   hero: {
-    backgroundColor: palettes.dark.page,
     borderRadius: corner.xl,
     boxShadow: shadow.raised,
     overflow: 'hidden',

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { corner, MAX_WIDTH_PX, PaletteContext, palettes, space } from '@/theme';
+import { corner, MAX_WIDTH_PX, PaletteContext, palettes, space, useSystemScheme } from '@/theme';
 
 import { RoundButton } from './Button';
 import { FormScroll } from './FormScroll';
@@ -28,6 +28,7 @@ type SheetProps = { title: string; onClose(): void; scrolls?: boolean; children:
 /** Open for as long as it is mounted. */
 export function Sheet({ title, onClose, scrolls = true, children }: SheetProps) {
   const insets = useSafeAreaInsets();
+  const palette = palettes[useSystemScheme()];
   return (
     <Modal
       animationType="fade"
@@ -37,13 +38,25 @@ export function Sheet({ title, onClose, scrolls = true, children }: SheetProps) 
       statusBarTranslucent
       transparent
     >
-      <PaletteContext value={palettes.light}>
+      <PaletteContext value={palette}>
         <KeyboardAvoidingView
           behavior="padding"
-          style={[styles.scrim, { paddingTop: insets.top + space.xl }]}
+          style={[
+            styles.scrim,
+            { backgroundColor: palette.scrim, paddingTop: insets.top + space.xl },
+          ]}
         >
           <Scrim onPress={onClose} />
-          <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+          <View
+            style={[
+              styles.sheet,
+              {
+                backgroundColor: palette.page,
+                borderColor: palette.border,
+                paddingBottom: insets.bottom,
+              },
+            ]}
+          >
             <Row style={styles.header}>
               <Txt role="heading" style={styles.title} variant="title">
                 {title}
@@ -65,14 +78,13 @@ export function Sheet({ title, onClose, scrolls = true, children }: SheetProps) 
 const styles = StyleSheet.create({
   scrim: {
     alignItems: 'center',
-    backgroundColor: palettes.light.scrim,
     flex: 1,
     justifyContent: 'flex-end',
   },
   sheet: {
-    backgroundColor: palettes.light.page,
     borderTopLeftRadius: corner.xl,
     borderTopRightRadius: corner.xl,
+    borderTopWidth: 1,
     flexShrink: 1,
     maxWidth: MAX_WIDTH_PX,
     width: '100%',

@@ -59,7 +59,6 @@ export function WhenPicker({ label, mode, value, onChange }: WhenPickerProps) {
             display="spinner"
             mode={mode}
             onValueChange={(_, moment) => setPicked(moment)}
-            themeVariant="light"
             value={picked}
           />
           <Button label="Done" onPress={() => accept(picked)} variant="primary" />

@@ -18,6 +18,7 @@ export function WhenPicker({ label, mode, value, onChange }: WhenPickerProps) {
         style={{
           ...whenBoxStyle(palette),
           color: palette.text,
+          colorScheme: 'light dark',
           font: '16px -apple-system, "Segoe UI", Roboto, sans-serif',
         }}
         type={mode}
