@@ -6,6 +6,9 @@ export const LIMITS = {
   bearings: 20,
   openBearings: 100,
   typedChars: 2_000,
+  /** Room for the longest text that Share writes. */
+  pastedChars: 12_000,
+  pastedPlaces: 40,
   subjectChars: 120,
   behaviourChars: 500,
   notesChars: 5_000,
