@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Txt } from '@/components/ui';
@@ -12,15 +13,16 @@ const ICONS = { photo: 'image-outline', video: 'videocam-outline', audio: 'mic-o
 export const mediaName = ({ kind, durationS }: MediaItem, index: number) =>
   `${KIND_NAMES[kind]} ${index + 1}${durationS === null ? '' : `, ${formatDuration(durationS)}`}`;
 
-type PhotoProps = { uri: string; fit: 'cover' | 'contain' };
+type PhotoProps = { uri: string; fit: 'cover' | 'contain'; onError(): void };
 
 /** The disk cache would keep copies of deleted photos. */
-export function Photo({ uri, fit }: PhotoProps) {
+export function Photo({ uri, fit, onError }: PhotoProps) {
   return (
     <Image
       accessibilityLabel="Photo"
       cachePolicy="memory"
       contentFit={fit}
+      onError={onError}
       source={{ uri }}
       style={StyleSheet.absoluteFill}
     />
@@ -29,24 +31,22 @@ export function Photo({ uri, fit }: PhotoProps) {
 
 export function MediaTile({ item }: { item: MediaItem }) {
   const uri = useMediaUri(item.fileUri);
-  const isMissing = uri === null;
+  const [isBroken, setBroken] = useState(false);
+  const fault = uri === null ? 'Missing' : isBroken ? 'No preview' : null;
+  const caption = item.durationS === null ? KIND_NAMES[item.kind] : formatDuration(item.durationS);
   return (
     <View style={styles.tile}>
-      {item.kind === 'photo' && uri ? (
-        <Photo fit="cover" uri={uri} />
+      {item.kind === 'photo' && uri && !fault ? (
+        <Photo fit="cover" onError={() => setBroken(true)} uri={uri} />
       ) : (
         <>
           <Icon
-            name={isMissing ? 'alert-circle-outline' : ICONS[item.kind]}
+            name={fault ? 'alert-circle-outline' : ICONS[item.kind]}
             size={28}
-            tone={isMissing ? 'amber' : 'blue'}
+            tone={fault ? 'amber' : 'blue'}
           />
-          <Txt variant="label">
-            {isMissing
-              ? 'Missing'
-              : item.durationS === null
-                ? KIND_NAMES[item.kind]
-                : formatDuration(item.durationS)}
+          <Txt isCentred variant="label">
+            {fault ?? caption}
           </Txt>
         </>
       )}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Button, ConfirmSheet, Notice } from '@/components/ui';
+import { Answer, Button, ConfirmSheet } from '@/components/ui';
 import { countOf } from '@/domain/observation/record';
 import { useAction } from '@/hooks/useAction';
 import { deleteAllData } from '@/jobs/deletion';
@@ -11,6 +11,11 @@ export function DeleteAllData() {
   const { run, error, isBusy } = useAction();
   const close = () => setQuestion(null);
 
+  function ask() {
+    setResisted(null);
+    setQuestion('first');
+  }
+
   async function deleteAll() {
     setResisted(await deleteAllData());
     close();
@@ -18,15 +23,10 @@ export function DeleteAllData() {
 
   return (
     <>
-      <Button
-        icon="trash-outline"
-        label="Delete all data"
-        onPress={() => setQuestion('first')}
-        variant="danger"
-      />
-      {resisted === 0 && <Notice title="All data was deleted" tone="green" />}
+      <Button icon="trash-outline" label="Delete all data" onPress={ask} variant="danger" />
+      {resisted === 0 && <Answer title="All data was deleted" tone="green" />}
       {resisted ? (
-        <Notice
+        <Answer
           text={`${countOf(resisted, 'media file')} resisted, and will be removed at the next launch.`}
           title="The records were deleted"
         />

@@ -28,6 +28,10 @@ const FORMATS: Record<MediaKind, [extension: string, mimeType: string][]> = {
     ['mov', 'video/quicktime'],
     ['webm', 'video/webm'],
     ['3gp', 'video/3gpp'],
+    ['m4v', 'video/x-m4v'],
+    ['mkv', 'video/x-matroska'],
+    ['avi', 'video/x-msvideo'],
+    ['avi', 'video/avi'],
   ],
   audio: [
     ['m4a', 'audio/mp4'],
@@ -37,7 +41,7 @@ const FORMATS: Record<MediaKind, [extension: string, mimeType: string][]> = {
 };
 
 /** The file's own ending wins, because a picker's MIME type may describe the source it converted. */
-export function formatOf({ kind, uri, mimeType }: CapturedMedia) {
+export function formatOf({ kind, uri, mimeType }: Omit<CapturedMedia, 'durationS'>) {
   const [extension, type] = FORMATS[kind].find(([ending]) =>
     uri.toLowerCase().endsWith(`.${ending}`),
   ) ??

@@ -1,3 +1,6 @@
+import { Directory, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+
 import {
   cacheFolder,
   documentFile,
@@ -11,6 +14,14 @@ import type { MediaFiles } from './files.types';
 /** Where the picker and, on Android and iOS, the recorder leave their output. */
 const CAPTURE_FOLDERS = ['ImagePicker', 'Audio', 'ExpoAudio'];
 
+/** iOS's camera leaves its own copy of each video in `tmp`, where other files may be in use. */
+function dropVideosIn(folder: Directory) {
+  for (const entry of folder.exists ? folder.list() : []) {
+    if (entry instanceof Directory) dropVideosIn(entry);
+    else if (/\.(mov|mp4)$/i.test(entry.uri)) entry.delete();
+  }
+}
+
 export const mediaFiles: MediaFiles = {
   async adopt(capturedUri, path) {
     const file = withFolder(documentFile(path));
@@ -18,8 +29,10 @@ export const mediaFiles: MediaFiles = {
     return file.size;
   },
   dropCaptured: async (capturedUri) => removeIfPresent(fileAt(capturedUri)),
-  dropAllCaptured: async () =>
-    CAPTURE_FOLDERS.forEach((name) => removeIfPresent(cacheFolder(name))),
+  async dropAllCaptured() {
+    CAPTURE_FOLDERS.forEach((name) => removeIfPresent(cacheFolder(name)));
+    if (Platform.OS === 'ios') dropVideosIn(new Directory(Paths.document.parentDirectory, 'tmp'));
+  },
   remove: async (path) => removeIfPresent(documentFile(path)),
   async sizeOf(path) {
     const file = documentFile(path);

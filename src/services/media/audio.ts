@@ -2,8 +2,6 @@ import {
   RecordingPresets,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
-  useAudioPlayer,
-  useAudioPlayerStatus,
   useAudioRecorder,
 } from 'expo-audio';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
@@ -20,7 +18,7 @@ export type Recorder = ReturnType<typeof useAudioRecorder>;
 export const askForMicrophone = async () => (await requestRecordingPermissionsAsync()).granted;
 
 /** Omitted fields reset, and iOS records only with both set. */
-const setRecordingMode = (allowsRecording: boolean) =>
+export const setRecordingMode = (allowsRecording: boolean) =>
   setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
 
 /** The low-quality preset is a speech codec, useless for birdsong. */
@@ -60,18 +58,4 @@ export async function record(recorder: Recorder, onEnd: () => void): Promise<Rec
   }
 
   return { startedMs, stop };
-}
-
-export function usePlayback(uri: string) {
-  const player = useAudioPlayer(uri);
-  const { playing, currentTime, duration, didJustFinish } = useAudioPlayerStatus(player);
-
-  async function toggle() {
-    if (playing) return player.pause();
-    await setRecordingMode(false);
-    if (didJustFinish || (duration > 0 && currentTime >= duration - 0.1)) await player.seekTo(0);
-    player.play();
-  }
-
-  return { isPlaying: playing, positionS: currentTime, toggle };
 }

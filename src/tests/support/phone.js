@@ -27,6 +27,11 @@ function newPhone() {
     },
     nextPick: null,
     pendingPick: null,
+    /** How long `pick`, `move`, `prepare` and `stop` take: milliseconds, or a function that gives them. */
+    lagMs: {},
+    /** Those of the app's recorders that hold the microphone. */
+    recorders: new Set(),
+    audioInput: 'MicrophoneBuiltIn',
     zipTruncates: false,
     shared: [],
     played: [],
@@ -54,6 +59,11 @@ function operationGate() {
   };
 }
 
+function lag(work) {
+  const ms = globalThis.phone.lagMs[work];
+  return ms && new Promise((resolve) => setTimeout(resolve, typeof ms === 'function' ? ms() : ms));
+}
+
 function ask(permission) {
   const { permissions, answers, asked } = globalThis.phone;
   if (permissions[permission] === 'undetermined') {
@@ -75,4 +85,4 @@ const filesOn = (phone = globalThis.phone) =>
     .filter((name) => fs.statSync(path.join(phone.home, name)).isFile())
     .sort();
 
-module.exports = { newPhone, operationGate, ask, statusOf, filesOn };
+module.exports = { newPhone, operationGate, lag, ask, statusOf, filesOn };

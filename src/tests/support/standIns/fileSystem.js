@@ -3,7 +3,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 const { fileURLToPath, pathToFileURL } = require('node:url');
 
-const { operationGate } = require('../phone');
+const { lag, operationGate } = require('../phone');
 
 const operate = operationGate();
 
@@ -20,6 +20,10 @@ class Entry {
     return fs.existsSync(this.path);
   }
 
+  get parentDirectory() {
+    return new Directory({ path: path.dirname(this.path) });
+  }
+
   delete() {
     operate(`delete ${this.path}`);
     fs.rmSync(this.path, { recursive: true });
@@ -29,6 +33,12 @@ class Entry {
 class Directory extends Entry {
   get uri() {
     return `${super.uri}/`;
+  }
+
+  list() {
+    return fs
+      .readdirSync(this.path, { withFileTypes: true })
+      .map((entry) => new (entry.isDirectory() ? Directory : File)(this, entry.name));
   }
 
   create({ intermediates, idempotent } = {}) {
@@ -56,10 +66,6 @@ class File extends Entry {
       fs.writeFileSync(target.path, bytes, { flag: 'wx' });
     }
     return { result: { uri: 'content://picked', size: bytes.length, copy }, canceled: false };
-  }
-
-  get parentDirectory() {
-    return new Directory({ path: path.dirname(this.path) });
   }
 
   get size() {
@@ -100,7 +106,7 @@ class File extends Entry {
   }
 
   async move(target) {
-    await null;
+    await lag('move');
     operate(`move ${this.path}`);
     fs.renameSync(this.path, target.path);
     this.path = target.path;

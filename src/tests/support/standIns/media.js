@@ -4,7 +4,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 const { fileURLToPath, pathToFileURL } = require('node:url');
 
-const { ask, statusOf } = require('../phone');
+const { ask, lag, statusOf } = require('../phone');
 
 function cacheFile(folder, extension, bytes) {
   const file = path.join(globalThis.phone.home, 'cache', folder, `${randomUUID()}.${extension}`);
@@ -31,13 +31,33 @@ function take(slot) {
   return assets ? { canceled: false, assets } : { canceled: true, assets: null };
 }
 
+const isIos = () => require('react-native').Platform.OS === 'ios';
+
+/** The user is back in the app before the result. Until then Android cancels any other picker. */
+async function launchPicker() {
+  const { phone } = globalThis;
+  if (!isIos() && phone.pickerLaunch === phone.launch) return { canceled: true, assets: null };
+  const result = take('nextPick');
+  phone.pickerLaunch = phone.launch;
+  await lag('pick');
+  phone.pickerLaunch = null;
+  if (result.assets instanceof Error) throw result.assets;
+  return result;
+}
+
 const picker = {
   requestCameraPermissionsAsync: async () => ask('camera'),
-  async launchCameraAsync() {
+  /** Any length of video comes back, as on Android. */
+  async launchCameraAsync({ mediaTypes }) {
     if (!statusOf('camera').granted) throw new Error('Missing camera permission');
-    return take('nextPick');
+    if (isIos() && mediaTypes === 'videos') {
+      const folder = path.join(globalThis.phone.home, 'tmp/capture');
+      fs.mkdirSync(folder, { recursive: true });
+      fs.writeFileSync(path.join(folder, `${randomUUID()}.MOV`), 'The camera’s own copy');
+    }
+    return launchPicker();
   },
-  launchImageLibraryAsync: async () => take('nextPick'),
+  launchImageLibraryAsync: launchPicker,
   getPendingResultAsync: async () => (globalThis.phone.pendingPick ? take('pendingPick') : null),
 };
 
@@ -78,6 +98,10 @@ class Recorder {
   }
 }
 
+/** The players refuse a file with this content. */
+const DAMAGED = 'damaged';
+const isDamaged = (uri) => fs.readFileSync(fileURLToPath(uri), 'utf8') === DAMAGED;
+
 function play(uri) {
   fs.accessSync(fileURLToPath(uri));
   globalThis.phone.played.push(uri);
@@ -94,17 +118,35 @@ function audio({ useEffect, useState }) {
       return recorder;
     },
     useAudioPlayer(uri) {
-      const [playing, setPlaying] = useState(false);
-      return { playing, play: () => (play(uri), setPlaying(true)), pause: () => setPlaying(false) };
+      const [status, setStatus] = useState({ playing: false, currentTime: 0, duration: 0 });
+      const change = (next) => setStatus((before) => ({ ...before, ...next }));
+      // The status after the one with the error is clear again.
+      const [statuses, setStatuses] = useState(0);
+      useEffect(() => setStatuses((count) => Math.min(count + 1, 2)), [statuses]);
+      return {
+        status: { ...status, error: statuses === 1 && isDamaged(uri) ? 'Source error' : null },
+        play: () => (play(uri), change({ playing: true })),
+        pause: () => change({ playing: false }),
+        seekTo: async (currentTime) => change({ currentTime }),
+      };
     },
-    useAudioPlayerStatus: ({ playing }) => ({ playing, currentTime: 0, duration: 0 }),
+    useAudioPlayerStatus: ({ status }) => status,
   };
 }
 
-const videoPlayer = ({ createElement }) => ({
-  useVideoPlayer: (uri) => ({ play: () => play(uri) }),
+const videoPlayer = ({ createElement, useState }) => ({
+  useVideoPlayer: (uri) =>
+    useState(() => ({
+      status: 'loading',
+      play: () => play(uri),
+      addListener(_, listener) {
+        const status = isDamaged(uri) ? 'error' : 'readyToPlay';
+        const timer = setTimeout(() => listener({ status }), 1);
+        return { remove: () => clearTimeout(timer) };
+      },
+    }))[0],
   VideoView: ({ player }) =>
     createElement('VideoView', { 'aria-label': 'Play video', onPress: player.play }),
 });
 
-module.exports = { photo, video, picker, audio, videoPlayer };
+module.exports = { DAMAGED, photo, video, picker, audio, videoPlayer };
