@@ -2,37 +2,30 @@ import { useState } from 'react';
 
 import {
   hasRecords,
+  readMatchCount,
   readPage,
-  readPoints,
   readRecentSubjects,
-  readSummaries,
 } from '@/data/repositories/listing';
 import { readLastBearing, readRecord } from '@/data/repositories/records';
 import { readStatistics } from '@/data/repositories/statistics';
-import { DRAW_ALL_UP_TO, indexRecords } from '@/domain/map/clusters';
-import type {
-  DateRange,
-  ObservationFilter,
-  ObservationSummary,
-} from '@/domain/observation/observation.types';
+import type { ObservationFilter, ObservationSummary } from '@/domain/observation/observation.types';
 import { useRecordsStore } from '@/store/recordsStore';
 
 import { useLoaded } from './useLoaded';
 
 const PAGE_SIZE = 40;
 
+const isFiltering = ({ search, type, from, to }: ObservationFilter) =>
+  type !== 'all' || Boolean(search.trim() || from || to);
+
 export const useRecord = (id: string) => useLoaded(id, () => readRecord(id));
 export const useLastBearing = () => useLoaded(null, readLastBearing).data;
 export const useRecentSubjects = () => useLoaded(null, readRecentSubjects).data;
-export const useSummaries = (seqs: number[]) => useLoaded(seqs, () => readSummaries(seqs));
 export const useStatistics = (month: string) => useLoaded(month, () => readStatistics(new Date()));
-export const useRecordIndex = (range: DateRange) =>
-  useLoaded(range, async () => {
-    const points = await readPoints(range);
-    const few =
-      points.length <= DRAW_ALL_UP_TO ? await readSummaries(points.map(({ seq }) => seq)) : [];
-    return indexRecords(points, few);
-  });
+
+/** Null while nothing is filtered. */
+export const useMatchCount = (filter: ObservationFilter) =>
+  useLoaded(filter, async () => (isFiltering(filter) ? readMatchCount(filter) : null)).data;
 
 type Pages = {
   filterKey: string;

@@ -3,9 +3,9 @@ import Svg, { G, Path, Text } from 'react-native-svg';
 import { toPixelPath } from '@/domain/map/camera';
 import { gridLines, scaleBar, type GridLine } from '@/domain/map/graticule';
 import type { MapShapes, Pixel, Viewport } from '@/domain/map/map.types';
-import { SVG_FONT } from '@/theme';
+import { SVG_FONT, usePalette } from '@/theme';
 
-import { INKS } from './inks';
+import { areaFill, strokeOf } from './inks';
 
 const pathOf = (pixels: Pixel[]) =>
   `M${pixels.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
@@ -25,33 +25,42 @@ function labelSpot({ axis, path: [start] }: GridLine, view: Viewport): Pixel | n
 type GridDrawingProps = Required<Omit<MapShapes, 'markers'>> & { view: Viewport };
 
 export function GridDrawing({ view, lines, areas }: GridDrawingProps) {
+  const palette = usePalette();
   const grid = gridLines(view);
   const scale = scaleBar(view);
   return (
     <Svg aria-hidden height={view.height} width={view.width}>
-      <Path d={grid.map((line) => pathOf(line.path)).join('')} fill="none" stroke={INKS.grid} />
+      <Path
+        d={grid.map((line) => pathOf(line.path)).join('')}
+        fill="none"
+        stroke={palette.outline}
+        strokeOpacity={0.4}
+      />
       {areas.map(({ id, points }) => (
         <Path
           d={`${pathOf(toPixelPath(view, points))}Z`}
-          fill={INKS.wedge}
+          fill={areaFill(palette)}
           key={id}
-          stroke={INKS.target}
+          stroke={palette.coral}
           strokeWidth={0.75}
           testID="map-area"
         />
       ))}
-      {lines.map(({ id, points, kind }) => (
-        <Path
-          d={pathOf(toPixelPath(view, points))}
-          fill="none"
-          key={id}
-          stroke={INKS.line[kind].color}
-          strokeDasharray={INKS.line[kind].dashes}
-          strokeWidth={INKS.line[kind].width}
-          testID={`map-${kind}`}
-        />
-      ))}
-      <G fill={INKS.label} fontFamily={SVG_FONT} fontSize={12}>
+      {lines.map((line) => {
+        const { color, width, dashes } = strokeOf(line, palette);
+        return (
+          <Path
+            d={pathOf(toPixelPath(view, line.points))}
+            fill="none"
+            key={line.id}
+            stroke={color}
+            strokeDasharray={dashes}
+            strokeWidth={width}
+            testID={`map-${line.kind}`}
+          />
+        );
+      })}
+      <G fill={palette.muted} fontFamily={SVG_FONT} fontSize={12}>
         {grid.map((line, index) => {
           const spot = labelSpot(line, view);
           return (
@@ -63,11 +72,11 @@ export function GridDrawing({ view, lines, areas }: GridDrawingProps) {
           );
         })}
       </G>
-      <G fill={INKS.cluster} fontFamily={SVG_FONT} fontSize={12} fontWeight="700">
+      <G fill={palette.text} fontFamily={SVG_FONT} fontSize={12} fontWeight="700">
         <Path
           d={`M12 ${view.height - 18}v6h${scale.widthPx}v-6`}
           fill="none"
-          stroke={INKS.cluster}
+          stroke={palette.text}
           strokeWidth={2}
         />
         <Text x={16} y={view.height - 18}>

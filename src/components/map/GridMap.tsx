@@ -2,39 +2,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { Touch } from '@/components/ui';
 import { panned, toPixel, toPoint, zoomed } from '@/domain/map/camera';
 import type { Pixel } from '@/domain/map/map.types';
 import { TOUCH_PX } from '@/theme';
 
 import { GridDrawing } from './GridDrawing';
+import { GridMarkers } from './GridMarkers';
 import type { RendererProps } from './map.types';
-import { MarkerGlyph } from './MarkerGlyph';
-
-function Markers({ view, markers, onMarkerPress }: RendererProps) {
-  return markers.map((marker) => {
-    const { x, y } = toPixel(view, marker.at);
-    if (x < -TOUCH_PX || y < -TOUCH_PX || x > view.width + TOUCH_PX || y > view.height + TOUCH_PX)
-      return null;
-    const spot = { position: 'absolute', left: x - TOUCH_PX / 2, top: y - TOUCH_PX / 2 } as const;
-    const glyph = <MarkerGlyph {...marker} />;
-    return onMarkerPress && (marker.kind === 'target' || marker.kind === 'cluster') ? (
-      <Touch key={marker.id} name={marker.name} onPress={() => onMarkerPress(marker)} style={spot}>
-        {glyph}
-      </Touch>
-    ) : (
-      <View
-        accessible
-        aria-label={marker.name}
-        key={marker.id}
-        role="img"
-        style={[spot, styles.untouchable]}
-      >
-        {glyph}
-      </View>
-    );
-  });
-}
 
 /** The app's own map, which needs no key and no network. */
 export function GridMap(props: RendererProps) {
@@ -46,7 +20,7 @@ export function GridMap(props: RendererProps) {
     return (
       <>
         {drawing}
-        <Markers {...props} />
+        <GridMarkers {...props} />
       </>
     );
   }
@@ -90,10 +64,8 @@ export function GridMap(props: RendererProps) {
         <GestureDetector gesture={tap}>
           <View collapsable={false}>{drawing}</View>
         </GestureDetector>
-        <Markers {...props} />
+        <GridMarkers {...props} />
       </View>
     </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });

@@ -1,23 +1,21 @@
 import { useIsFocused } from 'expo-router';
 import { useEffectEvent, useLayoutEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge, RoundButton, Stack } from '@/components/ui';
 import type { MapScale } from '@/domain/bearing/assumptions';
 import type { LatLon } from '@/domain/geo';
-import { fitted, metresPerPx, zoomed } from '@/domain/map/camera';
-import type { Framing, MapMarker, MapShapes, Size, Viewport } from '@/domain/map/map.types';
+import { BUTTONS_PX, metresPerPx, zoomed } from '@/domain/map/camera';
+import type { MapMarker, MapShapes, Viewport } from '@/domain/map/map.types';
 import { extentOf } from '@/domain/map/shapes';
 import { useOffline } from '@/hooks/useOffline';
-import { corner, PaletteContext, palettes, space } from '@/theme';
+import { corner, PaletteContext, palettes, space, useSystemScheme } from '@/theme';
 
 import { GridMap } from './GridMap';
-import { INKS } from './inks';
+import { LayerButton } from './LayerButton';
 import type { RendererProps } from './map.types';
 import { tileMap } from './tileMap';
-
-/** The camera fits the points whenever the key changes, and is the user's in between. */
-export type Frame = Framing & { key: string };
+import { useCamera, type Frame } from './useCamera';
 
 type MapCanvasProps = MapShapes & {
   /** By default, all the shapes. While it is null, the map waits. */
@@ -27,6 +25,8 @@ type MapCanvasProps = MapShapes & {
   isInteractive?: boolean;
   draggableId?: string;
   buttons?: ReactNode;
+  /** Floats over the top, so that it does not change the view. */
+  notice?: ReactNode;
   onPick?(point: LatLon, scale: MapScale): void;
   onMarkerPress?(marker: MapMarker): void;
   onViewChange?(view: Viewport): void;
@@ -42,62 +42,47 @@ export function MapCanvas(props: MapCanvasProps) {
     isInteractive = false,
     draggableId,
     buttons,
+    notice,
     onPick,
     onMarkerPress,
   } = props;
+  // Also inside the dark steps: by day a light map is easier to read.
+  const palette = palettes[useSystemScheme()];
   const isFocused = useIsFocused();
   const isOffline = useOffline();
   const [usesTiles, setUsesTiles] = useState(tileMap.isAvailable);
   const [isMoving, setMoving] = useState(false);
-  const [size, setSize] = useState<Size | null>(null);
-  const [framed, setFramed] = useState<{ key: string; view: Viewport } | null>(null);
-
-  const frame: Frame | null =
+  const frame =
     props.frame === undefined
-      ? {
-          key: JSON.stringify([markers, areas, size]),
-          points: extentOf(props),
-        }
+      ? { key: 'shapes', points: extentOf(props), keepsFitting: true }
       : props.frame;
-  if (size && frame && framed?.key !== frame.key) {
-    const camera = fitted(frame.points, size);
-    setFramed({ key: frame.key, view: { ...camera, zoom: frame.zoom ?? camera.zoom, ...size } });
-  }
-  const view = framed?.view;
-  const onMove: RendererProps['onMove'] = (change) =>
-    setFramed((from) => from && { ...from, view: { ...from.view, ...change(from.view) } });
+  const { view, move, resize } = useCamera(frame, markers.find(({ isSelected }) => isSelected)?.at);
 
-  const reportView = useEffectEvent((settled: Viewport) => props.onViewChange?.(settled));
-  // Before the paint, so that no frame shows the shapes of the view before.
+  const settledView = view && !isMoving && JSON.stringify(view);
+  const reportView = useEffectEvent(() => view && props.onViewChange?.(view));
   useLayoutEffect(() => {
-    if (view && !isMoving) reportView(view);
-  }, [view, isMoving]);
+    if (settledView) reportView();
+  }, [settledView]);
 
-  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    // A hidden page reports no size.
-    if (
-      !layout.width ||
-      !layout.height ||
-      (layout.width === size?.width && layout.height === size.height)
-    )
-      return;
-    const next = { width: layout.width, height: layout.height };
-    setSize(next);
-    onMove((from) => ({ ...from, ...next }));
-  }
-
-  const renderer: RendererProps | undefined = view && {
-    ...{ view, markers, lines, areas, isInteractive, draggableId, onMove, onMarkerPress },
+  const renderer: RendererProps | null = view && {
+    ...{ view, markers, lines, areas, isInteractive, draggableId, onMarkerPress },
+    onMove: move,
     onGesture: setMoving,
     onPick: (point) =>
       onPick?.(point, { metresPerPx: metresPerPx(view), hasTiles: usesTiles && !isOffline }),
   };
 
   return (
-    <PaletteContext value={palettes.light}>
+    <PaletteContext value={palette}>
       <View
-        onLayout={onLayout}
-        style={[styles.canvas, height ? { height } : styles.filling]}
+        onLayout={({ nativeEvent: { layout } }) =>
+          resize({ width: layout.width, height: layout.height })
+        }
+        style={[
+          styles.canvas,
+          height ? { height } : styles.filling,
+          { backgroundColor: palette.well },
+        ]}
         testID="map"
       >
         {renderer &&
@@ -107,23 +92,27 @@ export function MapCanvas(props: MapCanvasProps) {
           ) : (
             <GridMap {...renderer} />
           ))}
-        {isOffline && isFocused && (
-          <View role="alert" style={styles.banner}>
-            <Badge label="Map offline" tone="amber" />
-          </View>
-        )}
+        <Stack gap="sm" style={styles.notices}>
+          {isOffline && isFocused && (
+            <View role="alert" style={styles.banner}>
+              <Badge label="Map offline" tone="amber" />
+            </View>
+          )}
+          {notice}
+        </Stack>
         {isInteractive && (
           <Stack gap="sm" style={styles.buttons}>
+            {usesTiles && <LayerButton />}
             {buttons}
             <RoundButton
               icon="add"
               name="Zoom in"
-              onPress={() => onMove((from) => zoomed(from, 1))}
+              onPress={() => move((from) => zoomed(from, 1))}
             />
             <RoundButton
               icon="remove"
               name="Zoom out"
-              onPress={() => onMove((from) => zoomed(from, -1))}
+              onPress={() => move((from) => zoomed(from, -1))}
             />
           </Stack>
         )}
@@ -133,8 +122,15 @@ export function MapCanvas(props: MapCanvasProps) {
 }
 
 const styles = StyleSheet.create({
-  canvas: { backgroundColor: INKS.ground, borderRadius: corner.lg, overflow: 'hidden' },
+  canvas: { borderRadius: corner.lg, overflow: 'hidden' },
   filling: { flex: 1, minHeight: 180 },
-  banner: { alignSelf: 'center', pointerEvents: 'none', position: 'absolute', top: space.xl },
+  notices: {
+    left: space.sm,
+    pointerEvents: 'box-none',
+    position: 'absolute',
+    right: BUTTONS_PX.width + space.sm,
+    top: space.xl,
+  },
+  banner: { alignSelf: 'center', pointerEvents: 'none' },
   buttons: { bottom: space.sm, position: 'absolute', right: space.sm },
 });

@@ -1,88 +1,97 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { Page, RoundButton, Row, Stack } from '@/components/ui';
 import type { MapMarker, Viewport } from '@/domain/map/map.types';
-import { recordShapes } from '@/domain/map/recordShapes';
 import { markerAt } from '@/domain/map/shapes';
 import { ANY_DATE } from '@/domain/observation/observation.types';
-import { countOf, glanceOf } from '@/domain/observation/record';
-import { useRecord, useRecordIndex, useSummaries } from '@/hooks/useRecords';
+import { countOf } from '@/domain/observation/record';
+import { useMapRecords } from '@/hooks/useMapRecords';
 import { useRecordsStore } from '@/store/recordsStore';
 
 import { DateFilter } from '../observation/DateFilter';
 import { ObservationRow } from '../observation/ObservationRow';
-import { AccessNotice, FixNotice } from '../position/GpsNotices';
 import { LoadFailure } from '../shell/Fallbacks';
 import { openRecord } from '../shell/navigation';
+import { LocateNotice } from './LocateNotice';
 import { MapCanvas } from './MapCanvas';
-import { SameSpotSheet } from './SameSpotSheet';
+import { RecordsSheet, type ListedRecords } from './RecordsSheet';
 import { useMapFrame } from './useMapFrame';
 
 export function MapScreen() {
+  return <RecordsMap key={useRecordsStore((state) => state.timesErased)} />;
+}
+
+function RecordsMap() {
   const [range, setRange] = useState(ANY_DATE);
   const [view, setView] = useState<Viewport | null>(null);
   const [selectedId, setSelectedId] = useState('');
-  const [sameSpot, setSameSpot] = useState<number[] | null>(null);
-  const { data: index, error, retry } = useRecordIndex(range);
-  const { frame, isLocating, fix, show } = useMapFrame(index);
-
+  const [listed, setListed] = useState<ListedRecords | null>(null);
+  const { index, scene, isCurrent, error, retry } = useMapRecords(range, view, selectedId);
   const focus = useRecordsStore((state) => state.mapFocus);
+  const camera = useMapFrame(focus?.points ?? index?.extent);
+
   const [shownFocus, setShownFocus] = useState<typeof focus>(null);
-  if (focus !== shownFocus) {
+  if (focus && focus !== shownFocus) {
     setShownFocus(focus);
     setRange(ANY_DATE);
-    setSelectedId(focus?.id ?? '');
-    show(focus ?? 'all');
+    setSelectedId(focus.id);
+    camera.fitAgain();
+  } else if (isCurrent && selectedId && selectedId === scene?.goneId) setSelectedId('');
+  const selected = scene?.selected?.id === selectedId ? scene.selected : null;
+
+  function select(id: string) {
+    setSelectedId(id);
+    camera.stopLocating();
   }
 
-  const { clusters, seqs } = useMemo(
-    () => (index && view ? index.inView(view) : { clusters: [], seqs: [] }),
-    [index, view],
-  );
-  const singles = useSummaries(seqs).data ?? [];
-  const record = useRecord(selectedId).data;
-  const selected = record?.id === selectedId ? glanceOf(record) : null;
-  const shapes = recordShapes(
-    [...singles.filter(({ id }) => id !== selected?.id), ...(selected ? [selected] : [])],
-    selectedId,
-  );
-
-  function onMarkerPress(marker: MapMarker) {
-    if (marker.kind === 'target') setSelectedId(marker.id);
-    const opened = marker.kind === 'cluster' && view && index?.open(marker, view);
-    if (!opened) return;
-    if ('seqs' in opened) setSameSpot(opened.seqs);
-    else show(opened);
+  function onMarkerPress({ id, kind, seqs }: MapMarker) {
+    if (kind === 'target') select(id);
+    if (!seqs || !index || !view) return;
+    const closer = kind === 'cluster' && index.closerView(seqs, view);
+    if (closer) camera.moveTo(closer);
+    else setListed({ seqs, where: kind === 'cluster' ? 'at this spot' : 'from here' });
   }
+
+  const endFocus = () => useRecordsStore.setState({ mapFocus: null });
 
   function onRange(next: typeof range) {
+    endFocus();
     setRange(next);
-    setSelectedId('');
-    show('all');
   }
 
+  function showAll() {
+    endFocus();
+    camera.fitAgain();
+  }
+
+  const isAllOutOfView = Boolean(index?.count) && scene?.countInView === 0;
   return (
     <Page
       corner={<DateFilter onChange={onRange} range={range} />}
       scrolls={false}
-      subtitle={index && countOf(index.count, 'observation')}
+      subtitle={
+        index && `${countOf(index.count, 'observation')}${isAllOutOfView ? ', out of view' : ''}`
+      }
       title="Map"
     >
       {error && <LoadFailure error={error} retry={retry} />}
-      {isLocating && <AccessNotice />}
-      {isLocating && <FixNotice />}
       <MapCanvas
-        buttons={<RoundButton icon="locate" name="Locate me" onPress={() => show('me')} />}
-        frame={frame}
+        buttons={
+          <>
+            <RoundButton icon="expand" name="Show all" onPress={showAll} />
+            <RoundButton icon="locate" name="Locate me" onPress={camera.locate} />
+          </>
+        }
+        frame={camera.frame}
         isInteractive
-        lines={shapes.lines}
+        lines={scene?.lines}
         markers={[
-          ...(fix ? [markerAt('me', fix, 'Your position')] : []),
-          ...shapes.markers,
-          ...clusters,
+          ...(camera.fix ? [markerAt('me', camera.fix, 'Your position')] : []),
+          ...(scene?.markers ?? []),
         ]}
+        notice={camera.isLocating && <LocateNotice />}
         onMarkerPress={onMarkerPress}
-        onPick={() => setSelectedId('')}
+        onPick={() => select('')}
         onViewChange={setView}
       />
       {selected && (
@@ -90,10 +99,10 @@ export function MapScreen() {
           <Stack grows>
             <ObservationRow onPress={openRecord} row={selected} />
           </Stack>
-          <RoundButton icon="close" name="Close" onPress={() => setSelectedId('')} />
+          <RoundButton icon="close" name="Close" onPress={() => select('')} />
         </Row>
       )}
-      {sameSpot && <SameSpotSheet onClose={() => setSameSpot(null)} seqs={sameSpot} />}
+      {listed && <RecordsSheet {...listed} onClose={() => setListed(null)} />}
     </Page>
   );
 }

@@ -1,20 +1,14 @@
-import { palettes } from '@/theme';
+import type { MapLine } from '@/domain/map/map.types';
+import type { Palette } from '@/theme';
 
-const { action, blue, text, muted, outline, card } = palettes.light;
+const DASHES_PX = [6, 6];
 
-/** Shared by both renderers. */
-export const INKS = {
-  ground: '#E9EEF3',
-  grid: '#C3CDD9',
-  label: muted,
-  target: action,
-  observer: blue,
-  cluster: text,
-  rim: card,
-  wedge: 'rgba(217, 53, 42, 0.16)',
-  line: {
-    measure: { color: action, width: 3, dashes: undefined },
-    ray: { color: blue, width: 1.5, dashes: undefined },
-    leftOut: { color: outline, width: 1.5, dashes: [6, 6] },
-  },
-};
+/** How both renderers draw a line. */
+export function strokeOf({ kind, isThin }: MapLine, palette: Palette) {
+  if (kind === 'leftOut') return { color: palette.outline, width: 1.5, dashes: DASHES_PX };
+  if (kind === 'ray') return { color: palette.blue, width: 1.5 };
+  return { color: palette.coral, width: isThin ? 1.25 : 3 };
+}
+
+/** See-through, by the last two digits. */
+export const areaFill = (palette: Palette) => `${palette.coral}29`;

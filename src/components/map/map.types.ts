@@ -12,7 +12,9 @@ export type RendererProps = Required<MapShapes> & {
   onMarkerPress?(marker: MapMarker): void;
 };
 
+export type TileMapProps = RendererProps & { onGiveUp(): void };
+
 export type TileMap = {
   isAvailable(): boolean;
-  Renderer(props: RendererProps & { onGiveUp(): void }): React.ReactNode;
+  Renderer(props: TileMapProps): React.ReactNode;
 };

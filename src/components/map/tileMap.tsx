@@ -1,27 +1,19 @@
 import Constants from 'expo-constants';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import MapView, {
-  Marker,
-  Polygon,
-  Polyline,
-  PROVIDER_GOOGLE,
-  type LatLng,
-  type Region,
-} from 'react-native-maps';
+import MapView, { PROVIDER_GOOGLE, type Details, type Region } from 'react-native-maps';
 
-import { wrap360, type LatLon } from '@/domain/geo';
-import { MAX_ZOOM, zoomFor } from '@/domain/map/camera';
+import { wrap360 } from '@/domain/geo';
+import { MAX_ZOOM, middleLatitude, zoomFor } from '@/domain/map/camera';
 import type { Camera } from '@/domain/map/map.types';
+import { useSettings } from '@/store/settingsStore';
+import { PaletteContext, palettes, useSystemScheme } from '@/theme';
 
-import { INKS } from './inks';
-import type { RendererProps, TileMap } from './map.types';
-import { MarkerGlyph } from './MarkerGlyph';
+import type { TileMap, TileMapProps } from './map.types';
+import { TileShapes, toLatLng, toLatLon } from './TileShapes';
 
 const READY_TIMEOUT_MS = 3000;
 
-const toLatLng = ({ lat, lon }: LatLon): LatLng => ({ latitude: lat, longitude: lon });
-const toLatLon = ({ latitude, longitude }: LatLng): LatLon => ({ lat: latitude, lon: longitude });
 const toGoogleCamera = (camera: Camera) => ({
   center: toLatLng(camera),
   zoom: camera.zoom,
@@ -29,9 +21,9 @@ const toGoogleCamera = (camera: Camera) => ({
   pitch: 0,
 });
 
-function Renderer(props: RendererProps & { onGiveUp(): void }) {
-  const { view, markers, lines, areas, isInteractive, draggableId, onMove, onPick, onMarkerPress } =
-    props;
+function GoogleMap(props: TileMapProps & { scheme: 'light' | 'dark' }) {
+  const { view, isInteractive, scheme, onMove, onPick } = props;
+  const layer = useSettings((settings) => settings.mapLayer);
   const { lat, lon, zoom } = view;
   const map = useRef<MapView>(null);
   const shown = useRef<Camera>({ lat, lon, zoom });
@@ -48,13 +40,18 @@ function Renderer(props: RendererProps & { onGiveUp(): void }) {
   useEffect(() => {
     const isThere =
       shown.current.lat === lat && shown.current.lon === lon && shown.current.zoom === zoom;
-    if (isReady && !isThere) map.current?.setCamera(toGoogleCamera({ lat, lon, zoom }));
+    if (!isReady || isThere) return;
+    shown.current = { lat, lon, zoom };
+    map.current?.setCamera(toGoogleCamera(shown.current));
   }, [isReady, lat, lon, zoom]);
 
-  function onRegionChangeComplete(region: Region) {
-    if (!isReady) return;
+  function onRegionChangeComplete(region: Region, { isGesture }: Details) {
+    // Google also reports the app's own moves, which must not make the camera the user's.
+    if (!isGesture) return;
+    const { latitude, latitudeDelta } = region;
     const camera = {
-      ...toLatLon(region),
+      lat: middleLatitude(latitude - latitudeDelta / 2, latitude + latitudeDelta / 2),
+      lon: region.longitude,
       zoom: zoomFor(view.width, wrap360(region.longitudeDelta) || 360),
     };
     shown.current = camera;
@@ -64,6 +61,7 @@ function Renderer(props: RendererProps & { onGiveUp(): void }) {
   return (
     <MapView
       initialCamera={initialCamera}
+      mapType={layer}
       maxZoomLevel={MAX_ZOOM}
       moveOnMarkerPress={false}
       onMapReady={() => setReady(true)}
@@ -79,46 +77,23 @@ function Renderer(props: RendererProps & { onGiveUp(): void }) {
       scrollEnabled={isInteractive}
       style={StyleSheet.absoluteFill}
       toolbarEnabled={false}
+      userInterfaceStyle={scheme}
       zoomEnabled={isInteractive}
     >
-      {[
-        ...areas.map(({ id, points }) => (
-          <Polygon
-            coordinates={points.map(toLatLng)}
-            fillColor={INKS.wedge}
-            geodesic
-            key={id}
-            strokeColor={INKS.target}
-          />
-        )),
-        ...lines.map(({ id, points, kind }) => (
-          <Polyline
-            coordinates={points.map(toLatLng)}
-            geodesic
-            key={id}
-            lineDashPattern={INKS.line[kind].dashes}
-            strokeColor={INKS.line[kind].color}
-            strokeWidth={INKS.line[kind].width}
-          />
-        )),
-        ...markers.map((marker, index) => (
-          <Marker
-            accessibilityLabel={marker.name}
-            anchor={{ x: 0.5, y: 0.5 }}
-            coordinate={toLatLng(marker.at)}
-            draggable={marker.id === draggableId}
-            // The glyph is drawn once, so a new look needs a new marker.
-            key={`${marker.id} ${marker.count} ${marker.isSelected}`}
-            onDragEnd={({ nativeEvent }) => onPick?.(toLatLon(nativeEvent.coordinate))}
-            onPress={() => onMarkerPress?.(marker)}
-            tracksViewChanges={false}
-            zIndex={index}
-          >
-            <MarkerGlyph {...marker} />
-          </Marker>
-        )),
-      ]}
+      <TileShapes {...props} />
     </MapView>
+  );
+}
+
+function Renderer(props: TileMapProps) {
+  const systemScheme = useSystemScheme();
+  // Aerial pictures are dark by day too, and need the bright inks.
+  const scheme = useSettings(({ mapLayer }) => mapLayer === 'satellite') ? 'dark' : systemScheme;
+  return (
+    <PaletteContext value={palettes[scheme]}>
+      {/* Android takes its scheme only at the start, and markers keep the colours they began with. */}
+      <GoogleMap {...props} key={scheme} scheme={scheme} />
+    </PaletteContext>
   );
 }
 

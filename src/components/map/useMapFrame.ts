@@ -1,32 +1,56 @@
 import { useState } from 'react';
 
-import type { RecordIndex } from '@/domain/map/clusters';
+import type { Fix } from '@/domain/bearing/bearing.types';
+import type { LatLon } from '@/domain/geo';
 import type { Framing } from '@/domain/map/map.types';
 import { useGps } from '@/hooks/useSensors';
 
-import type { Frame } from './MapCanvas';
+import type { Frame } from './useCamera';
 
-type Subject = 'all' | 'me' | Framing;
+type Request = { turn: number; framing?: Framing };
 
-/** What the Map tab's camera was last asked to show. Asking for the same again moves it again. */
-export function useMapFrame(index: RecordIndex | undefined) {
-  const [{ turn, subject }, setRequest] = useState<{ turn: number; subject: Subject }>({
-    turn: 0,
-    subject: 'all',
-  });
-  const isLocating = subject === 'me';
-  const gps = useGps(isLocating);
-  const fix = isLocating ? gps.fix : null;
+/**
+ * The Map tab's one rule: the camera fits the points that are shown until the user moves it, by hand,
+ * to a group or to their position. It is then theirs until `fitAgain`.
+ */
+export function useMapFrame(shown: LatLon[] | undefined) {
+  const [{ turn, framing }, setRequest] = useState<Request>({ turn: 0 });
+  const [usesGps, setUsesGps] = useState(false);
+  const [locating, setLocating] = useState<{ shownFix: Fix | null } | null>(null);
+  const gps = useGps(usesGps);
+  const fix = usesGps ? gps.fix : null;
 
-  const asked = typeof subject === 'object' ? subject : fix && { points: [fix] };
-  const all = index ? { points: index.extent, key: `all ${index.key}` } : null;
+  function request(next?: Framing) {
+    setRequest({ turn: turn + 1, framing: next });
+    setLocating(null);
+  }
+
   // A last known position is shown at once, and the first fresh fix corrects it.
-  const frame: Frame | null = asked ? { ...asked, key: `${turn} ${fix?.sinceWake}` } : all;
+  if (locating && fix && fix !== locating.shownFix && !locating.shownFix?.sinceWake) {
+    request({ points: [fix] });
+    setLocating({ shownFix: fix });
+  }
+
+  const key = String(turn);
+  const frame: Frame | null = framing
+    ? { ...framing, key }
+    : shown
+      ? { points: shown, key, keepsFitting: true }
+      : null;
 
   return {
     frame,
-    isLocating,
     fix,
-    show: (next: Subject) => setRequest({ turn: turn + 1, subject: next }),
+    isLocating: locating !== null,
+    moveTo: request,
+    stopLocating: () => setLocating(null),
+    locate() {
+      setUsesGps(true);
+      setLocating({ shownFix: null });
+    },
+    fitAgain() {
+      setUsesGps(false);
+      request();
+    },
   };
 }

@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, Chip, Cluster, Notice, Sheet, WhenPicker } from '@/components/ui';
+import { formatDateRange } from '@/domain/observation/dateRange';
 import { ANY_DATE, type DateRange } from '@/domain/observation/observation.types';
 
 type DateFilterProps = { range: DateRange; onChange(range: DateRange): void };
 
 export function DateFilter({ range, onChange }: DateFilterProps) {
   const [edited, setEdited] = useState<DateRange | null>(null);
-  const isOn = Boolean(range.from || range.to);
+  const shownRange = formatDateRange(range);
   const isBackwards = Boolean(edited?.to && edited.from > edited.to);
 
   function apply(next: DateRange) {
@@ -20,8 +21,8 @@ export function DateFilter({ range, onChange }: DateFilterProps) {
     <View>
       <Chip
         icon="calendar-outline"
-        isOn={isOn}
-        label={isOn ? 'Dates set' : 'Dates'}
+        isOn={shownRange !== ''}
+        label={shownRange || 'Dates'}
         onPress={() => setEdited(range)}
       />
       {edited && (

@@ -13,8 +13,9 @@ import {
 import { groupDigits } from '@/domain/geo';
 import { NO_FILTER } from '@/domain/observation/observation.types';
 import { TYPE_NAMES } from '@/domain/observation/record';
-import { useRecordList } from '@/hooks/useRecords';
+import { useMatchCount, useRecordList } from '@/hooks/useRecords';
 import { useSelection } from '@/hooks/useSelection';
+import { useRecordsStore } from '@/store/recordsStore';
 
 import { LoadFailure, NoObservations } from '../shell/Fallbacks';
 import { openExport, openRecord } from '../shell/navigation';
@@ -22,10 +23,19 @@ import { DateFilter } from './DateFilter';
 import { ObservationList } from './ObservationList';
 
 export function ListScreen() {
+  return <FilteredList key={useRecordsStore((state) => state.timesErased)} />;
+}
+
+const describeMatches = (count: number) =>
+  `${groupDigits(count)} ${count === 1 ? 'match' : 'matches'}`;
+
+function FilteredList() {
   const [filter, setFilter] = useState(NO_FILTER);
   const { data, error, retry, loadMore } = useRecordList(filter);
+  const matchCount = useMatchCount(filter);
   const selection = useSelection();
   const { ids } = selection;
+  const summary = typeof matchCount === 'number' ? describeMatches(matchCount) : 'Newest first';
 
   if (error !== undefined || data?.isLogEmpty) {
     return (
@@ -62,7 +72,7 @@ export function ListScreen() {
         )
       }
       scrolls={false}
-      subtitle={ids ? `${groupDigits(ids.size)} selected` : 'Newest first'}
+      subtitle={ids ? `${groupDigits(ids.size)} selected` : summary}
       title="Observations"
     >
       <Field

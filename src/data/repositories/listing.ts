@@ -1,4 +1,5 @@
-import type { RecordPoint } from '@/domain/map/clusters';
+import type { RecordPoint } from '@/domain/map/recordIndex';
+import type { RecordNames } from '@/domain/map/recordShapes';
 import {
   NO_FILTER,
   type DateRange,
@@ -44,10 +45,24 @@ export function readPage(filter: ObservationFilter, limit: number, after?: Obser
   );
 }
 
-export const readSummaries = (seqs: number[]) =>
-  selectAll<ObservationSummary>(`${SUMMARY} WHERE seq ${IN_LIST} ${NEWEST_FIRST}`, [
-    JSON.stringify(seqs),
+/** Undefined if the record is gone or its date is outside the range. */
+export async function readSummary(id: string, range: DateRange) {
+  const { sql, params } = where({ ...NO_FILTER, ...range });
+  const [row] = await selectAll<ObservationSummary>(`${SUMMARY} ${sql} AND o.id = ?`, [
+    ...params,
+    id,
   ]);
+  return row;
+}
+
+export async function readMatchCount(filter: ObservationFilter) {
+  const { sql, params } = where(filter);
+  const [row] = await selectAll<{ count: number }>(
+    `SELECT count(*) AS count FROM ${BY_TIME} ${sql}`,
+    params,
+  );
+  return row?.count ?? 0;
+}
 
 /** Many values as one JSON array, which crosses from SQLite several times faster than rows do. */
 async function selectArray<T>(sql: string, params: (string | number)[]) {
@@ -66,15 +81,36 @@ export function readIds(filter: ObservationFilter) {
 export const hasRecords = async () =>
   (await selectAll('SELECT 1 FROM observations LIMIT 1')).length > 0;
 
+// Whole numbers are the quickest to print and to parse.
+const SCALE = 1e7;
+const placesAsJson = (lat: string, lon: string) =>
+  `json_group_array(json_array(seq, CAST(${lat} * ${SCALE} AS INTEGER), CAST(${lon} * ${SCALE} AS INTEGER))) AS json`;
+
 export async function readPoints(range: DateRange): Promise<RecordPoint[]> {
   const { sql, params } = where({ ...NO_FILTER, ...range });
-  // Whole numbers are the quickest to print and to parse.
-  const triples = await selectArray<[number, number, number]>(
-    `SELECT json_group_array(json_array(seq, CAST(targetLat * 1e7 AS INTEGER), CAST(targetLon * 1e7 AS INTEGER))) AS json
-     FROM observations ${sql}`,
-    params,
+  const [targets = [], observers = []] = (
+    await selectAll<{ json: string }>(
+      `SELECT ${placesAsJson('targetLat', 'targetLon')} FROM observations ${sql}
+       UNION ALL
+       SELECT ${placesAsJson('observerLat', 'observerLon')}
+       FROM bearings b CROSS JOIN observations o ON o.bearingId = b.id`,
+      params,
+    )
+  ).map(({ json }) => JSON.parse(json) as [seq: number, lat: number, lon: number][]);
+  const points = new Map<number, RecordPoint>();
+  for (const [seq, lat, lon] of targets)
+    points.set(seq, { seq, lat: lat / SCALE, lon: lon / SCALE, observers: [] });
+  for (const [seq, lat, lon] of observers)
+    points.get(seq)?.observers.push({ lat: lat / SCALE, lon: lon / SCALE });
+  return [...points.values()];
+}
+
+export async function readNames(seqs: number[]): Promise<RecordNames> {
+  const rows = await selectArray<[seq: number, id: string, subject: string]>(
+    `SELECT json_group_array(json_array(seq, id, subject)) AS json FROM observations WHERE seq ${IN_LIST}`,
+    [JSON.stringify(seqs)],
   );
-  return triples.map(([seq, lat, lon]) => ({ seq, lat: lat / 1e7, lon: lon / 1e7 }));
+  return new Map(rows.map(([seq, id, subject]) => [seq, { id, subject }]));
 }
 
 export async function readRecentSubjects(): Promise<string[]> {

@@ -7,24 +7,34 @@ const CLOSE_ZOOM = 17;
 const MAX_LAT = 89.9;
 /** Keeps what is framed clear of the map's buttons. */
 const FRAME_MARGIN_PX = 72;
+/** The corner that the map's buttons can take, at the bottom right. */
+export const BUTTONS_PX: Size = { width: 56, height: 280 };
+const CLEARANCE_PX = 24;
 const SWITZERLAND: Camera = { lat: 46.8, lon: 8.23, zoom: 6.7 };
 
 /** Mercator's northing, scaled like degrees of longitude. */
 const stretch = (lat: number) => toDeg(Math.asinh(Math.tan(toRad(clamp(lat, -MAX_LAT, MAX_LAT)))));
 const unstretch = (y: number) => clamp(toDeg(Math.atan(Math.sinh(toRad(y)))), -MAX_LAT, MAX_LAT);
+/** Halfway on the map, which is nearer the pole than halfway in degrees. */
+export const middleLatitude = (south: number, north: number) =>
+  unstretch((stretch(north) + stretch(south)) / 2);
 export const pxPerDegree = (zoom: number) => (256 * 2 ** zoom) / 360;
 export const zoomFor = (px: number, degrees: number) => Math.log2(px / degrees / pxPerDegree(0));
 
 export const metresPerPx = ({ lat, zoom }: Camera) =>
   (METRES_PER_DEGREE * Math.cos(toRad(lat))) / pxPerDegree(zoom);
 
-export function toPixel(view: Viewport, point: LatLon): Pixel {
+/** `toPixel` for many points. */
+export function pixelsIn(view: Viewport): (point: LatLon) => Pixel {
   const scale = pxPerDegree(view.zoom);
-  return {
-    x: view.width / 2 + wrap180(point.lon - view.lon) * scale,
-    y: view.height / 2 - (stretch(point.lat) - stretch(view.lat)) * scale,
-  };
+  const middle = stretch(view.lat);
+  return ({ lat, lon }) => ({
+    x: view.width / 2 + wrap180(lon - view.lon) * scale,
+    y: view.height / 2 - (stretch(lat) - middle) * scale,
+  });
 }
+
+export const toPixel = (view: Viewport, point: LatLon) => pixelsIn(view)(point);
 
 /** Each point goes the short way from the one before, so a line never wraps round the world. */
 export function toPixelPath(view: Viewport, points: LatLon[]): Pixel[] {
@@ -64,10 +74,18 @@ export function zoomed(
   return panned(centred, focus.x - view.width / 2, focus.y - view.height / 2);
 }
 
-/** The camera that shows all the points, also across the antimeridian. */
-export function fitted(points: LatLon[], size: Size): Camera {
-  const [first] = points;
-  if (!first) return SWITZERLAND;
+/** The smallest pan that brings the point clear of the edges and the buttons. */
+export function keptClear(view: Viewport, point: LatLon): Camera {
+  const { x, y } = toPixel(view, point);
+  return panned(
+    view,
+    clamp(x, CLEARANCE_PX, view.width - BUTTONS_PX.width - CLEARANCE_PX) - x,
+    clamp(y, CLEARANCE_PX, view.height - CLEARANCE_PX) - y,
+  );
+}
+
+/** West and east are measured from the first point, so that a box can span the antimeridian. */
+function boxAround(first: LatLon, points: LatLon[]) {
   let [west, east, south, north] = [0, 0, first.lat, first.lat];
   for (const { lat, lon } of points) {
     const offset = wrap180(lon - first.lon);
@@ -76,13 +94,29 @@ export function fitted(points: LatLon[], size: Size): Camera {
     south = Math.min(south, lat);
     north = Math.max(north, lat);
   }
+  return { west, east, south, north };
+}
+
+/** Three points that `fitted` frames as it would all. */
+export function cornersOf(points: LatLon[]): LatLon[] {
+  const [first] = points;
+  if (!first) return [];
+  const { west, east, south, north } = boxAround(first, points);
+  return [first, { lat: south, lon: first.lon + west }, { lat: north, lon: first.lon + east }];
+}
+
+/** The camera that shows all the points. */
+export function fitted(points: LatLon[], size: Size): Camera {
+  const [first] = points;
+  if (!first) return SWITZERLAND;
+  const { west, east, south, north } = boxAround(first, points);
   const room = (px: number) => Math.max(0.65 * px, px - 2 * FRAME_MARGIN_PX);
   const zoom = Math.min(
     zoomFor(room(size.width), east - west),
     zoomFor(room(size.height), stretch(north) - stretch(south)),
   );
   return {
-    lat: unstretch((stretch(north) + stretch(south)) / 2),
+    lat: middleLatitude(south, north),
     lon: wrap180(first.lon + (west + east) / 2),
     zoom: Number.isFinite(zoom) ? clamp(zoom, MIN_ZOOM, MAX_ZOOM - 1) : CLOSE_ZOOM,
   };
@@ -96,5 +130,26 @@ export function boundsOf(view: Viewport, marginPx = 0) {
     east: view.lon + halfSpan,
     north: toPoint(view, { x: 0, y: -marginPx }).lat,
     south: toPoint(view, { x: 0, y: view.height + marginPx }).lat,
+  };
+}
+
+/** Tells whether any part of a short line is in view. A point is a line to itself. */
+export function showsLineIn(view: Viewport, marginPx = 0) {
+  const { east, south, north } = boundsOf(view, marginPx);
+  const halfWidth = east - view.lon;
+  const halfHeight = (north - south) / 2;
+  const { abs } = Math;
+  return (from: LatLon, to: LatLon) => {
+    // Half the line, and its middle as seen from the view's.
+    const dx = wrap180(to.lon - from.lon) / 2;
+    const dy = (to.lat - from.lat) / 2;
+    const x = wrap180(from.lon + dx - view.lon);
+    const y = from.lat + dy - (south + halfHeight);
+    // They meet unless there is a gap east to west, north to south or square to the line.
+    return (
+      abs(x) <= halfWidth + abs(dx) &&
+      abs(y) <= halfHeight + abs(dy) &&
+      abs(x * dy - y * dx) <= halfWidth * abs(dy) + halfHeight * abs(dx)
+    );
   };
 }

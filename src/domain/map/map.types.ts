@@ -1,16 +1,29 @@
 import type { LatLon } from '../geo';
 
+/** Where a marker's name stands: its centre, in pixels from the marker's. */
+export type MapLabel = { dx: number; dy: number; width: number };
+
 export type MapMarker = {
   id: string;
   at: LatLon;
   kind: 'target' | 'observer' | 'cluster' | 'me';
-  /** Read by screen readers. */
+  /** Read by screen readers, and shown if there is a label. */
   name: string;
-  count?: number;
+  label?: MapLabel;
+  /** The rows of the records that a group or an observer stands for. */
+  seqs?: number[];
+  /** The side of its touch area, where neighbours leave less than a fingertip. */
+  touchPx?: number;
   isSelected?: boolean;
 };
-/** `leftOut` is the ray of a bearing that the fit did not use. */
-export type MapLine = { id: string; points: LatLon[]; kind: 'measure' | 'ray' | 'leftOut' };
+export type MapLine = {
+  id: string;
+  points: LatLon[];
+  /** `leftOut` is the ray of a bearing that the fit did not use. */
+  kind: 'measure' | 'ray' | 'leftOut';
+  /** For one among many. */
+  isThin?: boolean;
+};
 export type MapArea = { id: string; points: LatLon[] };
 export type MapShapes = { markers: MapMarker[]; lines?: MapLine[]; areas?: MapArea[] };
 

@@ -1,42 +1,74 @@
-import type { LatLon } from '../geo';
-import type { RecordGlance } from '../observation/observation.types';
-import { positionOf } from '../observation/record';
-import type { MapMarker, MapShapes } from './map.types';
+import { countOf } from '../observation/record';
+import type { Group } from './grouping';
+import type { MapMarker, MapShapes, Viewport } from './map.types';
+import { layOutMarkers } from './markerLayout';
+import type { Arrangement, RecordPoint } from './recordIndex';
 
-export const observerPointOf = ({
-  observerLat: lat,
-  observerLon: lon,
-}: RecordGlance): LatLon | null => (lat === null || lon === null ? null : { lat, lon });
+/** By the record's row number. */
+export type RecordNames = Map<number, { id: string; subject: string }>;
 
-/** A record's marker has the record's id. */
+const seqsSeenFrom = ({ members }: Arrangement['observers'][number]) => [
+  ...new Set(members.map(({ record }) => record.seq)),
+];
+
+/** The rows of the records whose subject a marker may show. */
+export const seqsToName = ({ targets, observers, selected }: Arrangement) => [
+  ...targets.map(({ first }) => first.seq),
+  ...observers.map(({ first }) => first.record.seq),
+  ...(selected ? [selected.seq] : []),
+];
+
+/** Markers come from the bottom up, and a target's has its record's id. */
 export function recordShapes(
-  records: RecordGlance[],
-  selectedId: string,
+  { targets, observers, sightings, selected }: Arrangement,
+  names: RecordNames,
+  view: Viewport,
 ): Required<Omit<MapShapes, 'areas'>> {
-  const bearings = records.flatMap((record) => {
-    const observer = observerPointOf(record);
-    return observer ? [{ record, observer }] : [];
+  function targetMarker(record: RecordPoint): MapMarker[] {
+    const named = names.get(record.seq);
+    const isSelected = record === selected;
+    return named
+      ? [{ id: named.id, kind: 'target', at: record, name: named.subject, isSelected }]
+      : [];
+  }
+
+  const groupMarker = ({ first, members }: Group<RecordPoint>): MapMarker => ({
+    id: `group ${first.seq}`,
+    kind: 'cluster',
+    at: first,
+    name: countOf(members.length, 'observation'),
+    seqs: members.map(({ seq }) => seq),
   });
+
+  const observerMarkers = observers.map((group): MapMarker => {
+    const { record, observer, ordinal } = group.first;
+    const seqs = seqsSeenFrom(group);
+    const subject = seqs.length === 1 ? names.get(record.seq)?.subject : undefined;
+    return {
+      id: `observer ${record.seq} ${ordinal}`,
+      kind: 'observer',
+      at: observer,
+      name: `Observer of ${subject ?? countOf(seqs.length, 'observation')}`,
+      seqs,
+    };
+  });
+
   return {
-    markers: [
-      ...bearings.map(({ record, observer }): MapMarker => ({
-        id: `${record.id} observer`,
-        kind: 'observer',
-        at: observer,
-        name: `Observer of ${record.subject}`,
-      })),
-      ...records.map((record): MapMarker => ({
-        id: record.id,
-        kind: 'target',
-        at: positionOf(record),
-        name: record.subject,
-        isSelected: record.id === selectedId,
-      })),
-    ],
-    lines: bearings.map(({ record, observer }) => ({
-      id: `${record.id} line`,
+    markers: layOutMarkers(
+      [
+        ...observerMarkers,
+        ...targets.flatMap((group) =>
+          group.members.length > 1 ? groupMarker(group) : targetMarker(group.first),
+        ),
+        ...(selected ? targetMarker(selected) : []),
+      ],
+      view,
+    ),
+    lines: sightings.map(({ record, observer, ordinal }) => ({
+      id: `line ${record.seq} ${ordinal}`,
       kind: 'measure',
-      points: [observer, positionOf(record)],
+      points: [observer, record],
+      isThin: record !== selected,
     })),
   };
 }

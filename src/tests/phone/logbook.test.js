@@ -141,7 +141,8 @@ describe('the map', () => {
     await user.wait();
     const shapes = (kind) =>
       user.screen.queryAllByTestId(`google-${kind}`, { includeHiddenElements: true });
-    expect([shapes('marker').length, shapes('line').length]).toEqual([2, 1]);
+    // The observer, the target and its name.
+    expect([shapes('marker').length, shapes('line').length]).toEqual([3, 1]);
     expect(shapes('map')[0].props.camera.center.longitude).toBeCloseTo(7.454, 3);
     await user.tap('Kite');
     expect(user.count(/^Kite, /)).toBe(1);

@@ -9,9 +9,11 @@ import { ObservationList } from '../observation/ObservationList';
 import { LoadFailure } from '../shell/Fallbacks';
 import { openRecord } from '../shell/navigation';
 
-type SameSpotSheetProps = { seqs: number[]; onClose(): void };
+export type ListedRecords = { seqs: number[]; where: 'at this spot' | 'from here' };
+type RecordsSheetProps = ListedRecords & { onClose(): void };
 
-export function SameSpotSheet({ seqs, onClose }: SameSpotSheetProps) {
+/** The records behind one marker. */
+export function RecordsSheet({ seqs, where, onClose }: RecordsSheetProps) {
   const { data, error, retry, loadMore } = useRecordList({ ...NO_FILTER, seqs });
 
   function open(id: string) {
@@ -23,7 +25,7 @@ export function SameSpotSheet({ seqs, onClose }: SameSpotSheetProps) {
     <Sheet
       onClose={onClose}
       scrolls={false}
-      title={`${countOf(seqs.length, 'observation')} at this spot`}
+      title={`${countOf(seqs.length, 'observation')} ${where}`}
     >
       {error && <LoadFailure error={error} retry={retry} />}
       <View style={styles.list}>
