@@ -28,7 +28,7 @@ test('four taps store the target of the emulated fix and compass', async ({ user
 test('a rangefinder’s line of sight is reduced, saved and reopened', async ({ user, page }) => {
   await user.open();
   await user.toBearingStep();
-  await user.tap('Estimate', 'Measured', 'Line of sight');
+  await user.tap('Method: Estimate', 'Measured', 'Line of sight');
   await user.fill({ Distance: '400', 'Angle up or down': '30' });
   await user.tap('Next', 'Continue to form');
   await user.save('Wallcreeper');
@@ -39,7 +39,7 @@ test('a rangefinder’s line of sight is reduced, saved and reopened', async ({ 
 test('a distance from the map is saved and reopened', async ({ user, page }) => {
   await user.open();
   await user.toBearingStep();
-  await user.tap('Estimate', 'On the map');
+  await user.tap('Method: Estimate', 'On the map');
   await expect(page.getByLabel('Observer', { exact: true })).toBeVisible();
   await user.map().click();
   await user.sees('400 m ± 100 m');
@@ -52,7 +52,7 @@ test('a distance from the map is saved and reopened', async ({ user, page }) => 
 test('a cross bearing is saved and reopened', async ({ user, page }) => {
   await user.open();
   await user.toBearingStep(undefined, '0');
-  await user.tap('Estimate', 'Cross bearing');
+  await user.tap('Method: Estimate', 'Cross bearing', 'Change position');
   await user.fill({ Coordinates: '46.948000, 7.452400' });
   await user.tap('Next');
   await user.fill({ Azimuth: '315' });

@@ -28,7 +28,7 @@ test.describe(() => {
   test('a geocache is projected from a listing’s text with location denied', async ({ user }) => {
     await user.open();
     await user.toBearingStep('N 46° 56.880 E 007° 26.844', '90°');
-    await user.tap('Estimate', 'Measured');
+    await user.tap('Method: Estimate', 'Measured');
     await user.fill({ Distance: '1 km' });
     await user.tap('Next', 'Continue to form');
     await user.save('Final');

@@ -80,7 +80,7 @@ test('the grid follows a drag and a pinch', async ({ user, page }) => {
 test('dragging the target slides it along its ray', async ({ user, page }) => {
   await user.open();
   await user.toBearingStep();
-  await user.tap('200 m', 'Estimate', 'On the map');
+  await user.tap('200 m', 'Method: Estimate', 'On the map');
   await user.sees('200 m ± 50 m');
   const marker = (name) => user.centreOf(user.map().getByLabel(name, { exact: true }));
   const [observer, target] = [await marker('Observer'), await marker('Target')];

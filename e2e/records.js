@@ -58,7 +58,9 @@ export function variedRecords(count, mediaOf = () => []) {
 /** The bytes of a database file that holds the records. */
 export async function databaseOf(records) {
   const db = new (await initSqlJs()).Database();
-  db.exec(`${MIGRATIONS.join('')} PRAGMA user_version = ${MIGRATIONS.length}; BEGIN`);
+  db.exec(
+    `${MIGRATIONS.map(({ schema }) => schema).join('')} PRAGMA user_version = ${MIGRATIONS.length}; BEGIN`,
+  );
   const statements = {};
   function insert(table, row) {
     const columns = Object.keys(row);
@@ -67,8 +69,9 @@ export async function databaseOf(records) {
     );
     statements[table].run(Object.values(row));
   }
-  for (const { bearing, media, ...observation } of records) {
-    if (bearing) insert('bearings', bearingRow(bearing));
+  for (const { bearings, media, ...observation } of records) {
+    for (const [ordinal, bearing] of bearings.entries())
+      insert('bearings', bearingRow(bearing, observation.id, ordinal));
     insert('observations', observationRow(observation));
     for (const item of media) insert('media', item);
   }

@@ -31,13 +31,18 @@ async function prepare(db: Db) {
     throw new Error('They were saved by a newer version of this app. Update the app to open them.');
   }
   await db.execAsync(
-    `PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;
+    `PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON;
      PRAGMA temp_store = MEMORY; PRAGMA cache_size = -32000`,
   );
-  for (const [index, sql] of MIGRATIONS.entries()) {
-    if (index >= version)
-      await transact(db, () => db.execAsync(`${sql} PRAGMA user_version = ${index + 1}`));
+  for (const [index, { schema, convert }] of MIGRATIONS.entries()) {
+    if (index < version) continue;
+    await transact(db, async () => {
+      await db.execAsync(`${schema} PRAGMA user_version = ${index + 1}`);
+      await convert?.(db);
+    });
   }
+  // Not sooner: SQLite rebuilds a table only with them off.
+  await db.execAsync('PRAGMA foreign_keys = ON');
 }
 
 async function connect(): Promise<Db> {

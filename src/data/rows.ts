@@ -1,6 +1,7 @@
-import type { Bearing, Station } from '@/domain/bearing/bearing.types';
+import type { Bearing } from '@/domain/bearing/bearing.types';
+import { flatten, unflatten } from '@/domain/bearing/flat';
 import type { Observation } from '@/domain/observation/observation.types';
-import { searchKey, subjectKey } from '@/domain/observation/subject';
+import { searchSpellings, subjectKey } from '@/domain/observation/subject';
 import { wallTimeOf } from '@/domain/observation/time';
 
 /** SQLite folds only ASCII and knows no zones, so the keys for sorting and searching are made here. */
@@ -10,7 +11,7 @@ export const observationRow = (observation: Observation) => ({
   observedMs: Date.parse(observation.observedAt),
   localDate: wallTimeOf(observation.observedAt).date,
   subjectKey: subjectKey(observation.subject),
-  searchKey: searchKey(observation.subject),
+  searchKey: searchSpellings(observation.subject),
 });
 
 export type ObservationRow = ReturnType<typeof observationRow> & { seq: number };
@@ -20,16 +21,12 @@ export function observationOfRow(row: ObservationRow): Observation {
   return { ...observation, fixStale: Boolean(row.fixStale) };
 }
 
-export const bearingRow = (bearing: Bearing) => ({
-  ...bearing,
-  observerFixStale: Number(bearing.observerFixStale),
-  secondStation: bearing.secondStation && JSON.stringify(bearing.secondStation),
-});
+export function bearingRow(bearing: Bearing, observationId: string, ordinal: number) {
+  const flat = flatten(bearing);
+  return { ...flat, observerFixStale: Number(flat.observerFixStale), observationId, ordinal };
+}
 
 export type BearingRow = ReturnType<typeof bearingRow>;
 
-export const bearingOfRow = (row: BearingRow): Bearing => ({
-  ...row,
-  observerFixStale: Boolean(row.observerFixStale),
-  secondStation: row.secondStation === null ? null : (JSON.parse(row.secondStation) as Station),
-});
+export const bearingOfRow = (row: BearingRow): Bearing =>
+  unflatten({ ...row, observerFixStale: Boolean(row.observerFixStale) });

@@ -3,7 +3,8 @@ import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { liveDeclination, shownAzimuth } from '@/domain/bearing/declination';
+import { dialAzimuth } from '@/domain/bearing/azimuth';
+import { declinationFor } from '@/domain/bearing/declination';
 import { expectedFieldUt } from '@/domain/bearing/disturbance';
 import type { LatLon } from '@/domain/geo';
 import { compassPlace, isFieldOff } from '@/jobs/liveReadings';
@@ -28,7 +29,7 @@ export function useDeclination(observer: LatLon | null) {
   const settings = useSettings();
   const deviceDeg = useStore(compassState, (state) => state.deviceDeclinationDeg);
   return useMemo(
-    () => liveDeclination(settings, deviceDeg, place, new Date()),
+    () => declinationFor(settings, deviceDeg, place, new Date()),
     [settings, deviceDeg, place],
   );
 }
@@ -37,7 +38,7 @@ export function useDeclination(observer: LatLon | null) {
 export function useLiveAzimuth(observer: LatLon | null) {
   const declination = useDeclination(observer);
   const magneticDeg = useStore(compassState, (state) => state.magneticDeg);
-  return magneticDeg === null ? null : shownAzimuth(magneticDeg, declination);
+  return magneticDeg === null ? null : dialAzimuth(magneticDeg, declination);
 }
 
 /** Renders only when the compass's condition changes. */

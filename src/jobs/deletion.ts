@@ -2,7 +2,7 @@ import { emptyLog, eraseEverything, eraseRecord, shrinkFile } from '@/data/repos
 import type { ObservationRecord } from '@/domain/observation/observation.types';
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings.types';
 import { archives } from '@/services/files/archives';
-import { setDraft } from '@/store/draftStore';
+import { dropDraft, useDraftStore } from '@/store/draftStore';
 import { bumpRevision, useRecordsStore } from '@/store/recordsStore';
 import { useSettings } from '@/store/settingsStore';
 
@@ -11,7 +11,8 @@ import { inTurn, tidy } from './turns';
 
 export const deleteRecord = (record: ObservationRecord) =>
   inTurn(async () => {
-    await eraseRecord(record);
+    await eraseRecord(record.id);
+    dropDraft(record.id);
     await tidy(sweepFiles());
     await tidy(emptyLog());
     bumpRevision();
@@ -22,7 +23,7 @@ export const deleteAllData = () =>
   inTurn(async () => {
     await archives.remove();
     await eraseEverything();
-    setDraft(null);
+    useDraftStore.setState(useDraftStore.getInitialState());
     useSettings.setState(DEFAULT_SETTINGS);
     useRecordsStore.setState({ exportIds: [], mapFocus: null });
     bumpRevision();

@@ -1,4 +1,4 @@
-import { readDraft } from '@/data/repositories/draft';
+import { readDrafts } from '@/data/repositories/drafts';
 import { emptyLog } from '@/data/repositories/records';
 import { readSettings } from '@/data/repositories/settings';
 import { archives } from '@/services/files/archives';
@@ -13,9 +13,7 @@ import { inTurn, tidy } from './turns';
 /** Resolves once the screens can show; tidying goes on behind them. */
 export async function launch() {
   useSettings.setState(await readSettings());
-  const stored = await readDraft();
-  const draft = stored && (stored.hasWork || stored.step === 'form') ? stored : null;
-  useDraftStore.setState({ draft, isInterrupted: draft !== null });
+  useDraftStore.setState(await readDrafts());
   startMirroring();
 
   void recoverShots();

@@ -1,8 +1,7 @@
-import type { Fix, Place } from '@/domain/bearing/bearing.types';
-import { liveDeclination, shownAzimuth } from '@/domain/bearing/declination';
+import type { CompassLock, Fix } from '@/domain/bearing/bearing.types';
+import { declinationFor } from '@/domain/bearing/declination';
 import { expectedFieldUt } from '@/domain/bearing/disturbance';
-import type { CompassLock } from '@/domain/bearing/inputs';
-import { placeFromFix } from '@/domain/bearing/place';
+import type { World } from '@/domain/draft/draft.types';
 import type { LatLon } from '@/domain/geo';
 import { compassState, type CompassState } from '@/services/sensors/compass';
 import { gpsState } from '@/services/sensors/gps';
@@ -15,27 +14,25 @@ export const compassPlace = (observer: LatLon | null, fix: Fix | null): LatLon |
 export const isFieldOff = ({ fieldUt }: CompassState, expected: { min: number; max: number }) =>
   fieldUt !== null && (fieldUt < expected.min || fieldUt > expected.max);
 
-export function placeNow(): Place | null {
-  const { fix } = gpsState.getState();
-  return fix && placeFromFix(fix, Date.now());
-}
+export const worldNow = (): World => ({
+  nowMs: Date.now(),
+  fix: gpsState.getState().fix,
+  settings: useSettings.getState(),
+});
 
 /** Exactly what the dial shows; null before the first reading. */
 export function compassNow(observer: LatLon | null): CompassLock | null {
   const state = compassState.getState();
-  if (state.magneticDeg === null) return null;
-  const place = compassPlace(observer, gpsState.getState().fix);
+  const { magneticDeg, accuracy, pitchDeg } = state;
+  if (magneticDeg === null) return null;
+  const { fix, settings } = worldNow();
+  const place = compassPlace(observer, fix);
   const now = new Date();
-  const declination = liveDeclination(
-    useSettings.getState(),
-    state.deviceDeclinationDeg,
-    place,
-    now,
-  );
   return {
-    ...shownAzimuth(state.magneticDeg, declination),
-    declination,
-    accuracy: state.accuracy,
+    magneticDeg,
+    declination: declinationFor(settings, state.deviceDeclinationDeg, place, now),
+    accuracy,
     isDisturbed: state.isTilted || isFieldOff(state, expectedFieldUt(place, now)),
+    pitchDeg,
   };
 }

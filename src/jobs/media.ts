@@ -13,9 +13,10 @@ import {
   takePendingShots,
   videoNeedsMicrophone,
 } from '@/services/media/picker';
-import { currentDraft, editDraft, useDraftStore } from '@/store/draftStore';
+import { allDrafts, draftOf, useDraftStore } from '@/store/draftStore';
 
-import { mirrorDraft } from './draftMirror';
+import { dispatch } from './dispatch';
+import { mirrorDrafts } from './draftMirror';
 import { inTurn, tidy } from './turns';
 
 export type MediaPermission = 'camera' | 'microphone';
@@ -25,11 +26,11 @@ export const reportMediaFault = (fault: string) =>
     mediaFaults: [...new Set([...mediaFaults, fault])],
   }));
 
-const itemCount = () => currentDraft()?.media.length ?? 0;
+const itemCount = (draftId: string) => draftOf(draftId)?.media.length ?? 0;
 
-async function attachOne(captured: CapturedMedia, freeBytes: number | null) {
-  const draft = currentDraft();
-  const fault = obstacleToAdding(itemCount(), freeBytes) ?? lengthFault(captured);
+async function attachOne(draftId: string, captured: CapturedMedia, freeBytes: number | null) {
+  const draft = draftOf(draftId);
+  const fault = obstacleToAdding(itemCount(draftId), freeBytes) ?? lengthFault(captured);
   if (fault) reportMediaFault(fault);
   if (fault || !draft) return mediaFiles.dropCaptured(captured.uri);
 
@@ -52,15 +53,19 @@ async function attachOne(captured: CapturedMedia, freeBytes: number | null) {
     sizeBytes,
     createdAt: new Date().toISOString(),
   };
-  editDraft((latest) => ({ ...latest, media: [...latest.media, item] }));
-  await mirrorDraft();
+  dispatch(draftId, { type: 'addMedia', item });
+  await mirrorDrafts();
 }
 
 /** `freeBytes` is given only for what can be picked again: a shot once taken is kept. */
-export const attachMedia = (items: CapturedMedia[], freeBytes: number | null = null) =>
+export const attachMedia = (
+  draftId: string,
+  items: CapturedMedia[],
+  freeBytes: number | null = null,
+) =>
   inTurn(async () => {
     for (const captured of items) {
-      await attachOne(captured, freeBytes).catch((error: unknown) =>
+      await attachOne(draftId, captured, freeBytes).catch((error: unknown) =>
         reportMediaFault(`${KIND_NAMES[captured.kind]} could not be added. ${messageOf(error)}`),
       );
     }
@@ -68,35 +73,49 @@ export const attachMedia = (items: CapturedMedia[], freeBytes: number | null = n
 
 /** Runs a way of adding media if there is room. Resolves to the permission that was denied, if any. */
 export async function withRoom(
+  draftId: string,
   add: () => Promise<MediaPermission | void>,
 ): Promise<MediaPermission | void> {
   useDraftStore.setState({ mediaFaults: [] });
   try {
-    const obstacle = obstacleToAdding(itemCount(), await mediaFiles.freeBytes());
+    const obstacle = obstacleToAdding(itemCount(draftId), await mediaFiles.freeBytes());
     return obstacle ? reportMediaFault(obstacle) : await add();
   } catch (error) {
     reportMediaFault(`Nothing was added. ${messageOf(error)}`);
   }
 }
 
-export const addFromCamera = (kind: 'photo' | 'video') =>
-  withRoom(async () => {
+/** Android may end the app while a picker is open, so the draft is stored as the one that waits. */
+async function pickFor(draftId: string, pick: () => Promise<CapturedMedia[]>) {
+  for (const { id, awaitsShot } of allDrafts())
+    if (awaitsShot !== (id === draftId))
+      dispatch(id, { type: 'awaitShot', isAwaited: !awaitsShot });
+  await mirrorDrafts();
+  return pick().finally(() => dispatch(draftId, { type: 'awaitShot', isAwaited: false }));
+}
+
+export const addFromCamera = (draftId: string, kind: 'photo' | 'video') =>
+  withRoom(draftId, async () => {
     if (!(await askForCamera())) return 'camera';
     if (kind === 'video' && videoNeedsMicrophone() && !(await askForMicrophone()))
       return 'microphone';
-    // Android may end the app while the camera is open.
-    await mirrorDraft();
-    return attachMedia(await openCamera(kind));
+    return attachMedia(draftId, await pickFor(draftId, () => openCamera(kind)));
   });
 
-export const addFromGallery = () =>
-  withRoom(async () =>
-    attachMedia(await openGallery(LIMITS.mediaItems - itemCount()), await mediaFiles.freeBytes()),
-  );
+export const addFromGallery = (draftId: string) =>
+  withRoom(draftId, async () => {
+    const picked = await pickFor(draftId, () =>
+      openGallery(LIMITS.mediaItems - itemCount(draftId)),
+    );
+    return attachMedia(draftId, picked, await mediaFiles.freeBytes());
+  });
 
 /** For launch, and again for resuming a draft, since Android may deliver the shot a moment late. */
-export const recoverShots = () => tidy(takePendingShots().then(attachMedia));
+export function recoverShots() {
+  const draftId = allDrafts().find((draft) => draft.awaitsShot)?.id ?? '';
+  return tidy(takePendingShots().then((shots) => attachMedia(draftId, shots)));
+}
 
 /** The file stays until the draft is saved, so cancelling brings it back. */
-export const removeMedia = (id: string) =>
-  editDraft((draft) => ({ ...draft, media: draft.media.filter((item) => item.id !== id) }));
+export const removeMedia = (draftId: string, mediaId: string) =>
+  dispatch(draftId, { type: 'removeMedia', mediaId });

@@ -15,8 +15,8 @@ export function finishRecording(): Promise<void> {
   return finishing;
 }
 
-export const startRecording = (recorder: Recorder) =>
-  withRoom(async () => {
+export const startRecording = (draftId: string, recorder: Recorder) =>
+  withRoom(draftId, async () => {
     if (!(await askForMicrophone())) return 'microphone';
     const recording = await record(recorder, () => void finishRecording());
     // In the background it would pause, and be lost if the system then ended the app.
@@ -26,7 +26,7 @@ export const startRecording = (recorder: Recorder) =>
     finish = async () => {
       stopListening();
       try {
-        await attachMedia([await recording.stop()]);
+        await attachMedia(draftId, [await recording.stop()]);
       } catch (error) {
         reportMediaFault(`The recording failed. ${messageOf(error)}`);
       }

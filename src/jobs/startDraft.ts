@@ -1,41 +1,53 @@
 import type { Place } from '@/domain/bearing/bearing.types';
-import { withLock, withPlace } from '@/domain/bearing/inputs';
-import { isRough } from '@/domain/bearing/place';
-import { atStep, blankDraft, draftOfRecord } from '@/domain/draft/draft';
+import { draftOfRecord, isOpen, newDraft } from '@/domain/draft/draft';
+import type { Step } from '@/domain/draft/draft.types';
 import type { ObservationRecord, ObservationType } from '@/domain/observation/observation.types';
-import { tick } from '@/services/haptics';
 import { newUuid } from '@/services/ids';
-import { setDraft } from '@/store/draftStore';
-import { useSettings } from '@/store/settingsStore';
+import { draftOf, putDraft } from '@/store/draftStore';
 
-import { compassNow, placeNow } from './liveReadings';
+import { dispatch, keepDraft, lockCompass } from './dispatch';
+import { worldNow } from './liveReadings';
 
-const blank = (type: ObservationType) =>
-  blankDraft(type, useSettings.getState(), Date.now(), newUuid);
+// Those that start or resume a draft give its id, for `openDraft`.
 
-export const startBearing = () => setDraft(blank('bearing'));
-
-/** One tap: freezes the direction and, if it is good, the fix, and skips the step that is done. */
-export function startLockedBearing() {
-  const draft = blank('bearing');
-  const lock = compassNow(null);
-  const place = placeNow();
-  const here = place && !place.fixStale && !isRough(place.accuracyM) ? place : null;
-  if (lock) tick();
-  const first = lock ? withLock(draft.first, lock, here) : withPlace(draft.first, here, 'live');
-  setDraft(atStep({ ...draft, first, hasWork: lock !== null }, here ? 'bearing' : 'observer'));
+export function startDraft(type: ObservationType): string {
+  const draft = newDraft(type, worldNow(), newUuid);
+  keepDraft(draft);
+  return draft.id;
 }
 
-export function startBearingFrom(observer: Place) {
-  const draft = blank('bearing');
-  setDraft(atStep({ ...draft, first: withPlace(draft.first, observer, 'off') }, 'bearing'));
+/** One tap freezes the direction and the fix. The first step is left only if there is no fix. */
+export function startLockedBearing(): string {
+  const id = startDraft('bearing');
+  lockCompass(id, null);
+  dispatch(id, { type: 'next' });
+  return id;
 }
 
-export function startQuick() {
-  const draft = blank('quick');
-  const place = placeNow();
-  setDraft(place ? { ...draft, first: withPlace(draft.first, place, 'off'), step: 'form' } : draft);
+export function startBearingFrom(place: Place): string {
+  const draft = newDraft('bearing', worldNow(), newUuid);
+  const entries = draft.entries.map((entry) => ({ ...entry, place, placeRule: 'chosen' as const }));
+  putDraft({ ...draft, entries });
+  dispatch(draft.id, { type: 'next' });
+  return draft.id;
 }
 
-export const startEdit = (record: ObservationRecord) =>
-  setDraft(draftOfRecord(record, blank(record.type)));
+/** An edit of the record that was left open goes on. */
+export function startEdit(record: ObservationRecord): string {
+  const open = draftOf(record.id);
+  if (!open || !isOpen(open)) putDraft(draftOfRecord(record));
+  return record.id;
+}
+
+export function resumeAt(draftId: string, step?: Step, entryId?: string): string {
+  dispatch(draftId, { type: 'enterAt', step, entryId });
+  return draftId;
+}
+
+export const addBearing = (draftId: string) =>
+  dispatch(draftId, { type: 'addBearing', entryId: newUuid() });
+
+export function resumeWithBearing(draftId: string): string {
+  addBearing(draftId);
+  return resumeAt(draftId);
+}

@@ -5,11 +5,15 @@ import {
 } from '@/data/repositories/pendingDeletions';
 import { messageOf } from '@/domain/errors';
 import { mediaFiles } from '@/services/files/mediaFiles';
-import { currentDraft } from '@/store/draftStore';
+import { allDrafts } from '@/store/draftStore';
 
-/** Deletes the files that no record holds, sparing the draft's. Resolves to how many resisted. */
+/** Deletes the files that no record holds, sparing the drafts'. Resolves to how many resisted. */
 export async function sweepFiles(): Promise<number> {
-  const spared = new Set(currentDraft()?.media.map((item) => item.fileUri));
+  const spared = new Set(
+    allDrafts().flatMap(({ media, removedMedia }) =>
+      [...media, ...removedMedia].map((item) => item.fileUri),
+    ),
+  );
   const doomed = (await readPendingDeletions()).filter((fileUri) => !spared.has(fileUri));
   const removed: string[] = [];
   for (const fileUri of doomed) {
@@ -22,6 +26,6 @@ export async function sweepFiles(): Promise<number> {
   }
   if (removed.length > 0) await clearPendingDeletions(removed);
   // With no draft to take them, shots still in the cache are strays.
-  if (!currentDraft()) await mediaFiles.dropAllCaptured();
+  if (allDrafts().length === 0) await mediaFiles.dropAllCaptured();
   return doomed.length - removed.length;
 }

@@ -1,31 +1,39 @@
 import { create } from 'zustand';
 
+import { isOpen } from '@/domain/draft/draft';
 import type { Draft } from '@/domain/draft/draft.types';
 
 type DraftState = {
-  draft: Draft | null;
-  /** The draft's screen went away without the user saving or discarding it. */
-  isInterrupted: boolean;
+  drafts: Record<string, Draft>;
+  /** The draft whose screen is open or opening. Only navigation reads it: jobs are given an id. */
+  shownId: string | null;
+  /** How many stored drafts could not be read at this launch. */
+  setAsideCount: number;
   recordingSinceMs: number | null;
   /** Why media was not added. */
   mediaFaults: string[];
 };
 
 export const useDraftStore = create<DraftState>(() => ({
-  draft: null,
-  isInterrupted: false,
+  drafts: {},
+  shownId: null,
+  setAsideCount: 0,
   recordingSinceMs: null,
   mediaFaults: [],
 }));
 
-export const currentDraft = () => useDraftStore.getState().draft;
+export const draftOf = (id: string): Draft | undefined => useDraftStore.getState().drafts[id];
+export const allDrafts = () => Object.values(useDraftStore.getState().drafts);
 
-export const setDraft = (draft: Draft | null) =>
-  useDraftStore.setState({ draft, isInterrupted: false, mediaFaults: [] });
+/** The drafts that wait on Capture, newest first. */
+export const selectOpenDrafts = ({ drafts, shownId }: DraftState) =>
+  Object.values(drafts)
+    .filter((draft) => draft.id !== shownId && isOpen(draft))
+    .reverse()
+    .sort((a, b) => Date.parse(b.observedAt) - Date.parse(a.observedAt));
 
-/** For changes that cost the user nothing to lose, such as the step. */
-export const updateDraft = (change: (draft: Draft) => Draft) =>
-  useDraftStore.setState(({ draft }) => ({ draft: draft && change(draft) }));
+export const putDraft = (draft: Draft) =>
+  useDraftStore.setState(({ drafts }) => ({ drafts: { ...drafts, [draft.id]: draft } }));
 
-export const editDraft = (change: (draft: Draft) => Draft) =>
-  updateDraft((draft) => ({ ...change(draft), hasWork: true }));
+export const dropDraft = (id: string) =>
+  useDraftStore.setState(({ drafts: { [id]: dropped, ...drafts } }) => ({ drafts }));

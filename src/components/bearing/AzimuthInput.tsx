@@ -1,24 +1,33 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Button, Choice, Field, Icon, Row, Stack, Txt } from '@/components/ui';
-import type { StationInput, StationKey } from '@/domain/bearing/bearing.types';
-import { describeDeclination, describeTrueAzimuth } from '@/domain/bearing/describe';
-import { declinationOf } from '@/domain/bearing/declination';
-import { resolveStation, type CaptureContext } from '@/domain/bearing/resolve';
-import type { LatLon } from '@/domain/geo';
-import { useCompassCondition } from '@/hooks/useSensors';
-import { useSettled } from '@/hooks/useSettled';
 import {
-  chooseNorth,
-  lockStation,
-  observerHint,
-  typeAzimuth,
-  unlockStation,
-} from '@/jobs/editStation';
+  Answer,
+  Badge,
+  Button,
+  Choice,
+  Cluster,
+  Field,
+  Icon,
+  Row,
+  Stack,
+  Txt,
+} from '@/components/ui';
+import { describeDeclination, describeTrueAzimuth } from '@/domain/bearing/describe';
+import type { Entry } from '@/domain/draft/draft.types';
+import { aimOf, azimuthFieldOf, readingOf } from '@/domain/draft/entry';
+import { courseBetween, formatRoughMetres, type LatLon } from '@/domain/geo';
+import { formatTime } from '@/domain/observation/time';
+import { useCompassCondition } from '@/hooks/useSensors';
+import { useShownError } from '@/hooks/useShownError';
+import { lockCompass } from '@/jobs/dispatch';
+import { rememberChoice } from '@/jobs/settings';
+import { useSettings } from '@/store/settingsStore';
 
 import { CompassWarnings, useDeclinationLine } from '../compass/CompassWarnings';
 import { LiveDial } from '../compass/LiveDial';
+import type { StepProps } from '../draft/draft.types';
+import { AzimuthErrorChooser } from './AzimuthErrorChooser';
 
 type LiveCompassProps = { observer: LatLon | null; onLock(): void };
 
@@ -29,9 +38,6 @@ function LiveCompass({ observer, onLock }: LiveCompassProps) {
   return (
     <Stack gap="sm">
       <LiveDial observer={observer} />
-      <Txt isCentred tone="muted" variant="small">
-        {declinationLine}
-      </Txt>
       <Button
         disabled={!hasReading}
         icon="lock-closed"
@@ -39,90 +45,121 @@ function LiveCompass({ observer, onLock }: LiveCompassProps) {
         onPress={onLock}
         variant="primary"
       />
+      <Txt isCentred tone="muted" variant="small">
+        {declinationLine}
+      </Txt>
       <CompassWarnings observer={observer} />
     </Stack>
   );
 }
 
-type AzimuthInputProps = {
-  stationKey: StationKey;
-  station: StationInput;
-  context: CaptureContext;
-  isInsisting: boolean;
-  onLocked?(): void;
-};
+function WalkQuestion({
+  entry: { walk, place, reading },
+  send,
+}: Pick<StepProps, 'entry' | 'send'>) {
+  if (!walk || walk.isAnswered || !place || !reading) return null;
+  const away = formatRoughMetres(courseBetween(place, walk.fix).distanceM);
+  return (
+    <Answer
+      text={`You are ${away} from where you aimed at ${formatTime(reading.takenAt)}.`}
+      title="Where was this azimuth taken?"
+    >
+      <Cluster>
+        <Button label="Taken here" onPress={() => send({ type: 'answerWalk', taken: 'here' })} />
+        <Button label="Taken there" onPress={() => send({ type: 'answerWalk', taken: 'there' })} />
+      </Cluster>
+    </Answer>
+  );
+}
+
+/** Until there is a fresh fix, a place that the user chose gives the dial its declination. */
+const chosenPlace = ({ placeRule, place }: Entry) => (placeRule === 'chosen' ? place : null);
+
+type AzimuthInputProps = StepProps & { onLocked(): void };
 
 /** The one way to enter a direction: live, locked or typed. */
-export function AzimuthInput({
-  stationKey,
-  station,
-  context,
-  isInsisting,
-  onLocked,
-}: AzimuthInputProps) {
-  const { azimuthText, compass, north } = station;
-  // The dial does not come or go under the user's fingers while they type.
-  const [showsDial, setShowsDial] = useState(azimuthText === '');
-  const isSettled = useSettled(azimuthText);
-  const resolved = resolveStation(station, context);
-  const fault = 'error' in resolved && resolved.field === 'azimuth' ? resolved.error : undefined;
+export function AzimuthInput({ draft, entry, hasTried, send, onLocked }: AzimuthInputProps) {
+  const settings = useSettings();
+  const [isAimingAgain, setAimingAgain] = useState(false);
+  const { text, north } = azimuthFieldOf(entry, settings);
+  const reading = readingOf(entry);
+  const aim = aimOf(entry);
+  const error = useShownError(text, 'error' in reading ? reading.error : undefined, hasTried);
+  const isLocked = 'source' in reading && reading.source === 'compass';
 
   function lock() {
-    if (!lockStation(stationKey)) return;
-    setShowsDial(false);
-    onLocked?.();
+    if (!lockCompass(draft.id, chosenPlace(entry))) return;
+    setAimingAgain(false);
+    onLocked();
   }
 
-  function unlock() {
-    if (compass) unlockStation(stationKey);
-    setShowsDial(true);
+  // The reading stays under the empty field until a new Lock replaces it.
+  function aimAgain() {
+    send({ type: 'typeAzimuth', text: '' });
+    setAimingAgain(true);
   }
 
   return (
     <>
-      {showsDial ? (
-        <LiveCompass observer={observerHint(station)} onLock={lock} />
+      {!entry.reading || isAimingAgain ? (
+        <LiveCompass observer={chosenPlace(entry)} onLock={lock} />
       ) : (
         <Row wraps>
-          {compass && <Icon name="lock-closed" tone="green" />}
-          <Txt style={styles.state} tone={compass ? 'green' : 'muted'} variant="heading">
-            {compass ? 'Locked' : 'Typed by hand'}
+          {isLocked && <Icon name="lock-closed" tone="green" />}
+          <Txt tone={isLocked ? 'green' : 'muted'} variant="heading">
+            {isLocked ? 'Locked' : 'Typed by hand'}
           </Txt>
+          <Row style={styles.badge}>
+            {isLocked && <Badge label={north} tone={north === 'true' ? 'blue' : 'amber'} />}
+          </Row>
           <Button
-            icon={compass ? 'lock-open-outline' : 'compass-outline'}
-            label={compass ? 'Unlock' : 'Use compass'}
-            onPress={unlock}
+            icon={isLocked ? 'lock-open-outline' : 'compass-outline'}
+            label={isLocked ? 'Unlock' : 'Use compass'}
+            onPress={aimAgain}
+            undoes
           />
         </Row>
       )}
       <Field
         beside={
-          compass ? (
-            <Badge label={north} tone={north === 'true' ? 'blue' : 'amber'} />
-          ) : (
-            <Choice
-              name="North"
-              onChange={(next) => chooseNorth(stationKey, next)}
-              options={{ true: 'True', magnetic: 'Magnetic' }}
-              value={north}
-            />
-          )
+          <AzimuthErrorChooser
+            errorDeg={entry.reading?.errorDeg ?? settings.azimuthErrorDeg}
+            onChoose={(deg) => {
+              rememberChoice({ azimuthErrorDeg: deg });
+              send({ type: 'chooseAzimuthError', deg });
+            }}
+          />
         }
-        error={isInsisting || (isSettled && azimuthText !== '') ? fault : undefined}
+        error={error}
         inputMode="decimal"
         isLarge
         label="Azimuth"
-        onChangeText={(text) => typeAzimuth(stationKey, text)}
+        onChangeText={(typed) => {
+          setAimingAgain(false);
+          send({ type: 'typeAzimuth', text: typed });
+        }}
         unit="°"
-        value={azimuthText}
+        value={text}
       />
-      {!('error' in resolved) && (compass !== null || north === 'magnetic') && (
+      <WalkQuestion entry={entry} send={send} />
+      {!isLocked && (
+        <Choice
+          name="North"
+          onChange={(next) => {
+            rememberChoice({ typedNorth: next });
+            send({ type: 'chooseNorth', north: next });
+          }}
+          options={{ true: 'True', magnetic: 'Magnetic' }}
+          value={north}
+        />
+      )}
+      {'azimuth' in aim && (isLocked || north === 'magnetic') && (
         <Txt tone="muted" variant="small">
-          {`${compass ? `± ${resolved.azimuthErrorDeg}°. ` : ''}${north === 'magnetic' ? `That is ${describeTrueAzimuth(resolved)}. ` : ''}${describeDeclination(declinationOf(resolved), context.when)}`}
+          {`${isLocked ? '' : `That is ${describeTrueAzimuth(aim.azimuth)}. `}${describeDeclination(aim.azimuth.declination, new Date(aim.takenAt))}`}
         </Txt>
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ state: { flexGrow: 1 } });
+const styles = StyleSheet.create({ badge: { flexGrow: 1 } });

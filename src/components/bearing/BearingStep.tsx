@@ -1,88 +1,50 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 
-import { Button, Fact, Notice, Panel } from '@/components/ui';
-import type { DistanceSource } from '@/domain/bearing/bearing.types';
-import { describeDistance } from '@/domain/bearing/describe';
-import { resolveBearing, resolveStation } from '@/domain/bearing/resolve';
-import { formatMetres } from '@/domain/geo';
-import { chooseDistanceSource } from '@/jobs/editRange';
+import { Answer, Button } from '@/components/ui';
+import { bearingShapes } from '@/domain/map/shapes';
 
 import type { StepProps } from '../draft/draft.types';
-import { PlaceNotice } from '../position/GpsNotices';
+import { MapCanvas } from '../map/MapCanvas';
+import { FixNotice, PlaceNotice } from '../position/GpsNotices';
 import { PlaceSummary } from '../position/PlaceSummary';
 import { AzimuthInput } from './AzimuthInput';
+import { CrossingResult, WhereToWalk } from './Crossing';
 import { DistanceInput, DistancePresets } from './DistanceInput';
-import { MethodChooser } from './MethodChooser';
+import { AwayNotice, DeclinationNotice } from './ObserverNotices';
 import { StepPage } from './StepPage';
 
 export function BearingStep(props: StepProps) {
-  const { draft, context, goTo } = props;
-  const { first, range } = draft;
-  const [isInsisting, setInsisting] = useState(false);
+  const { draft, entry, outcome, obstacle, send } = props;
+  const { bearings, located } = outcome;
+  const { place, reading } = entry;
   const distanceField = useRef<TextInput>(null);
-  const bearing = resolveBearing(draft, context);
-  const fault = 'error' in bearing ? bearing : null;
+  const isSingle = draft.entries.length === 1;
+  const needsDistance = isSingle && !entry.distance && !entry.typing.distance?.text;
 
-  function onNext() {
-    if (!fault) goTo('result');
-    else if (fault.field === 'cross') goTo('crossObserver');
-    else if (fault.field === 'distance' && range.source === 'map') goTo('mapDistance');
-    else setInsisting(true);
-  }
-
-  function onChoose(source: DistanceSource) {
-    chooseDistanceSource(source, 'error' in bearing ? null : bearing.distanceM);
-    if (source !== 'map' && source !== 'cross') return;
-    // Both start from the first ray.
-    if ('error' in resolveStation(first, context)) setInsisting(true);
-    else goTo(source === 'map' ? 'mapDistance' : 'crossObserver');
-  }
-
-  const method = <MethodChooser onChoose={onChoose} source={range.source} />;
   return (
     <StepPage
       {...props}
-      aboveAction={range.source === 'estimate' && <DistancePresets range={range} />}
-      faultyField={isInsisting && fault?.field !== 'cross' ? fault?.field : undefined}
+      aboveAction={isSingle && reading && <DistancePresets {...props} />}
       number={2}
-      onNext={onNext}
-      title="Bearing"
+      title={isSingle ? 'Bearing' : `Bearing ${draft.entries.indexOf(entry) + 1}`}
     >
-      {fault?.field === 'place' && <Notice title={fault.error} tone="coral" />}
-      <AzimuthInput
-        context={context}
-        isInsisting={isInsisting}
-        onLocked={() => distanceField.current?.focus()}
-        station={first}
-        stationKey="first"
-      />
-      {range.source === 'cross' ? (
-        <Panel>
-          {'error' in bearing ? (
-            <Fact label="Distance" value="From a second bearing" />
-          ) : (
-            <Fact
-              label="Distance"
-              note={describeDistance(bearing)}
-              value={formatMetres(bearing.distanceM)}
-            />
-          )}
-          {method}
-          {!fault && <Button label="Change second station" onPress={() => goTo('crossObserver')} />}
-        </Panel>
-      ) : (
-        <DistanceInput
-          autoFocus={first.compass !== null && range.text === ''}
-          isInsisting={isInsisting}
-          method={method}
-          onSubmit={onNext}
-          range={range}
-          ref={distanceField}
+      <AwayNotice entry={entry} send={send} />
+      {place && <PlaceNotice place={place} />}
+      <DeclinationNotice entry={entry} />
+      {!isSingle && !reading && <WhereToWalk {...props} />}
+      <AzimuthInput {...props} onLocked={() => needsDistance && distanceField.current?.focus()} />
+      {!isSingle && <CrossingResult {...props} />}
+      <DistanceInput {...props} autoFocus={needsDistance && reading !== null} ref={distanceField} />
+      {!isSingle && reading && bearings.length > 0 && (
+        <MapCanvas
+          {...bearingShapes(bearings, 'target' in located ? located : undefined)}
+          height={240}
         />
       )}
-      {first.place && first.gps !== 'live' && <PlaceSummary place={first.place} title="Observer" />}
-      {first.place && first.gps !== 'live' && <PlaceNotice place={first.place} />}
+      {place ? <PlaceSummary place={place} title="Observer" /> : <FixNotice />}
+      {obstacle?.field === 'position' && <Answer title={obstacle.error} tone="coral" />}
+      <Button label="Change position" onPress={() => send({ type: 'revise', step: 'observer' })} />
     </StepPage>
   );
 }

@@ -2,102 +2,121 @@ import type { Ref } from 'react';
 import type { TextInput } from 'react-native';
 
 import { Button, Chip, ChipStrip, Choice, Cluster, Field, Txt } from '@/components/ui';
-import type { RangeInput } from '@/domain/bearing/bearing.types';
+import type { DistanceSource } from '@/domain/bearing/bearing.types';
 import { describeRange } from '@/domain/bearing/describe';
-import { resolveTypedRange } from '@/domain/bearing/resolve';
+import type { DistanceText } from '@/domain/bearing/distance';
+import { aimOf, distanceFieldOf, distanceOf } from '@/domain/draft/entry';
 import { distanceDigits, formatMetres, parseDistance } from '@/domain/geo';
-import { useSettled } from '@/hooks/useSettled';
-import { editRange, typeDistance } from '@/jobs/editRange';
+import { useShownError } from '@/hooks/useShownError';
+import { rememberChoice } from '@/jobs/settings';
+import { addBearing } from '@/jobs/startDraft';
+import { useSettings } from '@/store/settingsStore';
+
+import type { StepProps } from '../draft/draft.types';
+import { MethodChooser } from './MethodChooser';
 
 const PRESETS_M = [50, 100, 200, 300, 500, 750, 1000, 2000];
 
-export function DistancePresets({ range }: { range: RangeInput }) {
+export function DistancePresets({ entry, send }: StepProps) {
+  const { source, text } = distanceFieldOf(entry, useSettings());
   return (
-    <ChipStrip>
-      {PRESETS_M.map((metres) => (
-        <Chip
-          isOn={range.text === String(metres)}
-          key={metres}
-          label={formatMetres(metres)}
-          onPress={() => typeDistance(String(metres), 'estimate')}
-        />
-      ))}
-    </ChipStrip>
+    source === 'estimate' && (
+      <ChipStrip>
+        {PRESETS_M.map((metres) => (
+          <Chip
+            isOn={text === String(metres)}
+            key={metres}
+            label={formatMetres(metres)}
+            onPress={() => send({ type: 'typeDistance', change: { text: String(metres) } })}
+          />
+        ))}
+      </ChipStrip>
+    )
   );
 }
 
-type DistanceInputProps = {
-  range: RangeInput;
-  method: React.ReactNode;
-  isInsisting: boolean;
-  autoFocus: boolean;
-  ref: Ref<TextInput>;
-  onSubmit(): void;
-};
+type DistanceInputProps = StepProps & { autoFocus: boolean; ref: Ref<TextInput> };
 
-export function DistanceInput({
-  range,
-  method,
-  isInsisting,
-  autoFocus,
-  ref,
-  onSubmit,
-}: DistanceInputProps) {
-  const isSettled = useSettled(range.text + range.angleText);
-  const resolved = resolveTypedRange(range);
-  const parsed = parseDistance(range.text);
-  const faultIn = (field: string, text: string) =>
-    'error' in resolved && resolved.field === field && (isInsisting || (isSettled && text !== ''))
-      ? resolved.error
-      : undefined;
+export function DistanceInput(props: DistanceInputProps) {
+  const { draft, entry, hasTried, obstacle, send, onNext, autoFocus, ref } = props;
+  const typed = distanceFieldOf(entry, useSettings());
+  const distance = distanceOf(entry);
+  const fault = distance && 'error' in distance ? distance : obstacle;
+  const errorIn = (field: string) => (fault?.field === field ? fault.error : undefined);
+  const distanceError = useShownError(typed.text, errorIn('distance'), hasTried);
+  const angleError = useShownError(typed.angleText, errorIn('angle'), hasTried);
+  const parsed = parseDistance(typed.text);
+  const pitchDeg = entry.lock?.pitchDeg;
+  const isSingle = draft.entries.length === 1;
+  const change = (next: Partial<DistanceText>) => send({ type: 'typeDistance', change: next });
+
+  function onMethod(source: DistanceSource) {
+    if (source === 'estimate' || source === 'measured') {
+      rememberChoice({ typedDistanceSource: source });
+      if (source !== typed.source) change({ source });
+      // The other two start from the ray, and without one Next says what is missing.
+    } else if ('error' in aimOf(entry)) onNext();
+    else if (source === 'map') send({ type: 'revise', step: 'mapDistance' });
+    else addBearing(draft.id);
+  }
 
   return (
     <>
       <Field
         autoFocus={autoFocus}
-        beside={method}
-        error={faultIn('distance', range.text)}
+        beside={<MethodChooser offersCross={isSingle} onChoose={onMethod} source={typed.source} />}
+        error={distanceError}
         inputMode="decimal"
         isLarge
         label="Distance"
-        onChangeText={(text) => typeDistance(text)}
-        onSubmitEditing={onSubmit}
+        onChangeText={(text) => change({ text })}
+        onSubmitEditing={onNext}
+        placeholder={isSingle ? undefined : 'Optional'}
         ref={ref}
         unit="m"
-        value={range.text}
+        value={typed.text}
       />
-      {'value' in parsed && parsed.alternative !== undefined && (isSettled || isInsisting) && (
+      {distanceError && 'value' in parsed && parsed.alternative !== undefined && (
         <Cluster>
           {[parsed.value, parsed.alternative].map((metres) => (
             <Button
               key={metres}
               label={formatMetres(metres)}
-              onPress={() => typeDistance(distanceDigits(metres))}
+              onPress={() => change({ text: distanceDigits(metres) })}
             />
           ))}
         </Cluster>
       )}
-      {range.source === 'measured' && (
+      {typed.source === 'measured' && (
         <Choice
           name="Kind of reading"
-          onChange={(kind) => editRange({ isLineOfSight: kind === 'slope' })}
+          onChange={(kind) => change({ isLineOfSight: kind === 'slope' })}
           options={{ flat: 'Horizontal', slope: 'Line of sight' }}
-          value={range.isLineOfSight ? 'slope' : 'flat'}
+          value={typed.isLineOfSight ? 'slope' : 'flat'}
         />
       )}
-      {range.source === 'measured' && range.isLineOfSight && (
+      {typed.source === 'measured' && typed.isLineOfSight && (
         <Field
-          error={faultIn('angle', range.angleText)}
+          beside={
+            pitchDeg ? (
+              <Chip
+                isOn={typed.angleText === String(pitchDeg)}
+                label={`Tilt at Lock: ${pitchDeg}°`}
+                onPress={() => change({ angleText: String(pitchDeg) })}
+              />
+            ) : null
+          }
+          error={angleError}
           inputMode="decimal"
           label="Angle up or down"
-          onChangeText={(angleText) => editRange({ angleText })}
+          onChangeText={(angleText) => change({ angleText })}
           unit="°"
-          value={range.angleText}
+          value={typed.angleText}
         />
       )}
-      {!('error' in resolved) && (
+      {distance && 'metres' in distance && (
         <Txt tone="muted" variant="small">
-          {`${describeRange(resolved)}${resolved.slopeDistanceM ? ' horizontally' : ''}`}
+          {`${describeRange(distance)}${distance.slope ? ' horizontally' : ''}`}
         </Txt>
       )}
     </>

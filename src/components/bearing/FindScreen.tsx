@@ -5,9 +5,8 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { Choice, Hero, Page, Panel, Txt } from '@/components/ui';
 import { describeAccuracy } from '@/domain/bearing/describe';
 import { guidance } from '@/domain/bearing/guidance';
-import { observerOf } from '@/domain/bearing/place';
 import { formatRadius, type LatLon } from '@/domain/geo';
-import { positionOf, recordRadius } from '@/domain/observation/record';
+import { positionOf } from '@/domain/observation/record';
 import { useGps, useLiveAzimuth } from '@/hooks/useSensors';
 import { palettes, space } from '@/theme';
 
@@ -39,19 +38,19 @@ function Arrow({ here, azimuthDeg }: ArrowProps) {
 export function FindScreen({ record }: RecordProps) {
   const [goalName, setGoalName] = useState<'target' | 'observer'>('target');
   const { fix } = useGps();
-  const look = goalName === 'observer' ? record.bearing : null;
-  const goal = look ? observerOf(look) : positionOf(record);
+  const look = goalName === 'observer' ? (record.bearings[0] ?? null) : null;
+  const goal = look ? look.place : positionOf(record);
   const way = fix && guidance(fix, goal, look);
-  const radiusM = recordRadius(record);
+  const radiusM = record.uncertaintyRadiusM;
   const doubt = look
-    ? describeAccuracy(look.observerAccuracyM)
+    ? describeAccuracy(look.place.accuracyM)
     : radiusM === null
       ? 'accuracy unknown'
       : formatRadius(radiusM);
 
   return (
     <Page onBack={leavePage} subtitle={record.subject} title="Find again">
-      {record.bearing && (
+      {record.type === 'bearing' && (
         <Choice
           name="Go to"
           onChange={setGoalName}

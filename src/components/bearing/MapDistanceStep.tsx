@@ -1,12 +1,10 @@
-import { useState } from 'react';
-
 import { Fact, Notice } from '@/components/ui';
+import { trueAzimuth } from '@/domain/bearing/azimuth';
 import { describeRange } from '@/domain/bearing/describe';
-import { observerOf } from '@/domain/bearing/place';
-import { resolveBearing, resolveStation } from '@/domain/bearing/resolve';
+import { locate } from '@/domain/bearing/locate';
+import { aimOf, bearingOf } from '@/domain/draft/entry';
 import { projectTarget } from '@/domain/geo';
-import { bearingShapes, rayShapes, TARGET_NAME } from '@/domain/map/shapes';
-import { pickDistance } from '@/jobs/editRange';
+import { bearingShapes, TARGET_NAME } from '@/domain/map/shapes';
 
 import type { StepProps } from '../draft/draft.types';
 import { MapCanvas } from '../map/MapCanvas';
@@ -14,44 +12,49 @@ import { StepPage } from './StepPage';
 
 const FIRST_VIEW_M = 800;
 
-export function MapDistanceStep(props: StepProps) {
-  const { draft, context, goTo } = props;
-  const [isInsisting, setInsisting] = useState(false);
-  const station = resolveStation(draft.first, context);
-  const resolved = resolveBearing(draft, context);
-  const bearing = 'error' in resolved ? null : resolved;
+function RayMap({ entry, hasTried, send }: StepProps) {
+  const whole = bearingOf(entry);
+  const bearing = 'error' in whole ? aimOf(entry) : whole;
+  if ('error' in bearing) return <Notice title={bearing.error} tone="coral" />;
+  const { place, azimuth, distance } = bearing;
+  // Its own target, whatever other bearings make of it.
+  const located = locate([bearing]);
+  return (
+    <>
+      <Fact
+        label="Distance"
+        note="Tap along the ray, or drag the target."
+        tone={hasTried && !distance ? 'amber' : 'text'}
+        value={distance ? describeRange(distance) : hasTried ? 'Tap the map first' : 'Not set'}
+        variant="title"
+      />
+      <MapCanvas
+        {...bearingShapes([bearing], 'target' in located ? located : undefined)}
+        draggableId={TARGET_NAME}
+        frame={{
+          key: 'ray',
+          points: [0, distance ? 1.6 * distance.metres : FIRST_VIEW_M].map((metres) =>
+            projectTarget(place, trueAzimuth(azimuth), metres),
+          ),
+        }}
+        isInteractive
+        onPick={(point, scale) => send({ type: 'pickDistance', point, scale })}
+      />
+    </>
+  );
+}
 
+export function MapDistanceStep(props: StepProps) {
   return (
     <StepPage
       {...props}
       number={2}
-      onNext={() => (bearing ? goTo('result') : setInsisting(true))}
+      obstacle={null}
+      offersKeep={false}
       scrolls={false}
       title="On the map"
     >
-      <Fact
-        label="Distance"
-        note="Tap along the ray, or drag the target."
-        tone={isInsisting && !bearing ? 'amber' : 'text'}
-        value={bearing ? describeRange(bearing) : isInsisting ? 'Tap the map first' : 'Not set'}
-        variant="title"
-      />
-      {'error' in station ? (
-        <Notice title={station.error} tone="coral" />
-      ) : (
-        <MapCanvas
-          {...(bearing ? bearingShapes(bearing) : rayShapes([station]))}
-          draggableId={TARGET_NAME}
-          frame={{
-            key: 'ray',
-            points: [0, bearing ? 1.6 * bearing.distanceM : FIRST_VIEW_M].map((metres) =>
-              projectTarget(observerOf(station), station.azimuthDeg, metres),
-            ),
-          }}
-          isInteractive
-          onPick={(point, scale) => pickDistance(station, point, scale)}
-        />
-      )}
+      <RayMap {...props} />
     </StepPage>
   );
 }

@@ -1,41 +1,41 @@
-import { useState } from 'react';
-
 import { Notice } from '@/components/ui';
-import { settlePlace } from '@/jobs/editStation';
+import { azimuthFieldOf } from '@/domain/draft/entry';
+import { useSettings } from '@/store/settingsStore';
 
 import type { StepProps } from '../draft/draft.types';
 import { PositionInput } from '../position/PositionInput';
+import { DeclinationNotice } from './ObserverNotices';
 import { StepPage } from './StepPage';
 
 export function ObserverStep(props: StepProps) {
-  const { draft, goTo } = props;
-  const { first } = draft;
+  const { draft, entry, hasTried, send, onNext } = props;
   const isQuick = draft.type === 'quick';
-  const [isInsisting, setInsisting] = useState(false);
-  const onNext = () =>
-    settlePlace('first') ? goTo(isQuick ? 'form' : 'bearing') : setInsisting(true);
+  const { text, north } = azimuthFieldOf(entry, useSettings());
+  const others = draft.entries.flatMap((other) => (other === entry ? [] : (other.place ?? [])));
 
   return (
     <StepPage
       {...props}
       number={isQuick ? undefined : 1}
-      onNext={onNext}
+      obstacle={null}
       title={isQuick ? 'Position' : 'Observer position'}
     >
-      {first.compass && first.gps === 'live' && (
+      {entry.reading?.source === 'compass' && entry.placeRule === 'frozen' && !entry.place && (
         <Notice
-          text="Now say where you stood."
-          title={`Bearing locked at ${first.azimuthText}° ${first.north}`}
+          text="There was no GPS fix then. Say where you stood, or tap GPS if you are still there."
+          title={`Bearing locked at ${text}° ${north}`}
           tone="green"
         />
       )}
       <PositionInput
-        isInsisting={isInsisting}
+        entry={entry}
+        hasTried={hasTried}
+        landmarks={others}
         onSubmit={onNext}
-        station={first}
-        stationKey="first"
+        send={send}
         title={isQuick ? 'Sighting' : 'Observer'}
       />
+      <DeclinationNotice entry={entry} />
     </StepPage>
   );
 }

@@ -2,48 +2,63 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Page, RoundButton, Row, Txt } from '@/components/ui';
+import { Button, Cluster, Page, RoundButton, Row, Txt } from '@/components/ui';
+import type { Fault } from '@/domain/draft/draft.types';
 import { corner, usePalette } from '@/theme';
 
 import type { StepProps } from '../draft/draft.types';
 
 const STEP_NUMBERS = [1, 2, 3];
 
-type StepPageProps = Pick<StepProps, 'onBack' | 'onLeave'> & {
+const FAULT_PROMPTS: Record<Fault['field'], string> = {
+  position: 'Say where you stood first.',
+  azimuth: 'Check the azimuth first.',
+  question: 'Say where this azimuth was taken first.',
+  distance: 'Check the distance first.',
+  angle: 'Check the angle first.',
+  bearings: 'Check the bearings first.',
+};
+
+type StepPageProps = StepProps & {
   title: string;
   /** Left out for a quick capture, which has no steps. */
   number?: number;
-  action?: string;
+  /** In place of Next. */
+  action?: ReactNode;
   aboveAction?: ReactNode;
-  /** The field that stopped the action. It is named here too, since it may be scrolled out of view. */
-  faultyField?: string;
+  /** By default, once any bearing has been taken. */
+  offersKeep?: boolean;
   scrolls?: boolean;
-  onNext(): void;
   children: ReactNode;
 };
 
 /** The dark working screen: a progress strip on top, and one big action under the thumb. */
-export function StepPage({
-  number,
-  action = 'Next',
-  aboveAction,
-  faultyField,
-  onLeave,
-  onNext,
-  children,
-  ...page
-}: StepPageProps) {
+export function StepPage(props: StepPageProps) {
+  const { draft, obstacle, keepError, number, aboveAction, children, ...page } = props;
+  const { offersKeep = draft.entries.some((entry) => entry.reading) } = props;
+  const action = props.action ?? <Button label="Next" onPress={props.onNext} variant="primary" />;
+  // It stands here too, since the field may be scrolled out of view.
+  const prompt = keepError ?? (obstacle && FAULT_PROMPTS[obstacle.field]);
   const palette = usePalette();
   return (
     <Page
-      corner={<RoundButton icon="close" name="Cancel" onPress={onLeave} />}
+      corner={<RoundButton icon="close" name="Cancel" onPress={page.onLeave} />}
       footer={
         <>
-          {faultyField && (
-            <Txt tone="coral" variant="strong">{`Check the ${faultyField} first.`}</Txt>
+          {prompt && (
+            <Txt role="alert" tone="coral" variant="strong">
+              {prompt}
+            </Txt>
           )}
           {aboveAction}
-          <Button label={action} onPress={onNext} variant="primary" />
+          {offersKeep ? (
+            <Cluster>
+              <Button label="Keep for later" onPress={page.onKeep} style={styles.keep} />
+              {action}
+            </Cluster>
+          ) : (
+            action
+          )}
         </>
       }
       onBack={page.onBack}
@@ -72,4 +87,7 @@ export function StepPage({
   );
 }
 
-const styles = StyleSheet.create({ segment: { borderRadius: corner.round, flex: 1, height: 5 } });
+const styles = StyleSheet.create({
+  segment: { borderRadius: corner.round, flex: 1, height: 5 },
+  keep: { flexGrow: 1 },
+});

@@ -1,33 +1,41 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 
 import { Button, Hero, Page, RoundButton, Row, Stack, TouchOver } from '@/components/ui';
-import { startBearing, startLockedBearing, startQuick } from '@/jobs/startDraft';
+import { startDraft, startLockedBearing } from '@/jobs/startDraft';
 
 import { CompassWarnings } from '../compass/CompassWarnings';
 import { LiveDial } from '../compass/LiveDial';
 import { AccessNotice, FixNotice } from '../position/GpsNotices';
 import { openDraft } from '../shell/navigation';
 import { CompassCard, DialCaption, FixCard, FixPanel } from './LiveCards';
+import { OpenBearingsSheet, OpenCard, OpenCount, type OpenSheet } from './OpenBearings';
+import { SetAsideNotice } from './SetAsideNotice';
 
 export function CaptureScreen() {
+  const [sheet, setSheet] = useState<OpenSheet>(null);
   return (
     <Page
       corner={
-        <RoundButton
-          icon="settings-outline"
-          name="Settings"
-          onPress={() => router.navigate('/settings')}
-        />
+        <Row>
+          <OpenCount onShow={setSheet} />
+          <RoundButton
+            icon="settings-outline"
+            name="Settings"
+            onPress={() => router.navigate('/settings')}
+          />
+        </Row>
       }
-      subtitle="Hold the phone flat and point its top edge"
+      subtitle="Hold flat, aim the top edge"
       title="Capture"
     >
+      <SetAsideNotice />
       <AccessNotice />
       <Hero
         action={{
           label: 'Bearing capture',
           icon: 'navigate',
-          onPress: () => openDraft(startBearing),
+          onPress: () => openDraft(() => startDraft('bearing')),
         }}
       >
         <Stack gap="sm">
@@ -36,14 +44,20 @@ export function CaptureScreen() {
           <TouchOver name="Lock bearing" onPress={() => openDraft(startLockedBearing)} />
         </Stack>
       </Hero>
-      <Button icon="flash-outline" label="Quick capture" onPress={() => openDraft(startQuick)} />
+      <Button
+        icon="flash-outline"
+        label="Quick capture"
+        onPress={() => openDraft(() => startDraft('quick'))}
+      />
       <Row gap="md">
         <FixCard />
         <CompassCard />
       </Row>
+      <OpenCard onShow={setSheet} />
       <FixPanel />
       <FixNotice />
       <CompassWarnings observer={null} />
+      {sheet && <OpenBearingsSheet draftId={sheet.draftId} onShow={setSheet} />}
     </Page>
   );
 }

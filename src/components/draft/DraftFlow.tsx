@@ -1,101 +1,128 @@
-import { Redirect, router, useNavigation } from 'expo-router';
+import { Redirect, router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState, type ComponentType } from 'react';
 
-import { ConfirmSheet } from '@/components/ui';
-import { contextOf } from '@/domain/draft/draft';
-import type { Step } from '@/domain/draft/draft.types';
-import { discardDraft } from '@/jobs/endDraft';
-import { goToStep, hasWorkToLose, interruptDraft } from '@/jobs/steps';
-import { currentDraft, useDraftStore } from '@/store/draftStore';
-import { useSettings } from '@/store/settingsStore';
-import { PaletteContext, palettes } from '@/theme';
+import { hasWork } from '@/domain/draft/draft';
+import type { Draft, DraftEvent, Step } from '@/domain/draft/draft.types';
+import { entryOf, obstacleOf, outcomeOf } from '@/domain/draft/steps';
+import { useAction } from '@/hooks/useAction';
+import { dispatch } from '@/jobs/dispatch';
+import { discardDraft, keepForLater } from '@/jobs/endDraft';
+import { recoverShots } from '@/jobs/media';
+import { finishRecording } from '@/jobs/recording';
+import { draftOf, useDraftStore } from '@/store/draftStore';
+import { PaletteContext, palettes, usePalette } from '@/theme';
 
 import { BearingStep } from '../bearing/BearingStep';
-import { CrossBearingStep, CrossObserverStep } from '../bearing/CrossSteps';
 import { MapDistanceStep } from '../bearing/MapDistanceStep';
 import { ObserverStep } from '../bearing/ObserverStep';
 import { ResultStep } from '../bearing/ResultStep';
 import { leavePage } from '../shell/navigation';
 import type { StepProps } from './draft.types';
 import { FormStep } from './FormStep';
+import { LeaveSheet } from './LeaveSheet';
 
 const STEPS: Record<Step, ComponentType<StepProps>> = {
   observer: ObserverStep,
   bearing: BearingStep,
   mapDistance: MapDistanceStep,
-  crossObserver: CrossObserverStep,
-  crossBearing: CrossBearingStep,
   result: ResultStep,
   form: FormStep,
 };
 
+const isRecording = () => useDraftStore.getState().recordingSinceMs !== null;
+
+/** From here on the route may close, and the draft, if it still exists, waits on Capture. */
+const letGo = (id: string) =>
+  useDraftStore.setState(({ shownId }) => ({ shownId: shownId === id ? null : shownId }));
+
+function Steps({ draft }: { draft: Draft }) {
+  const { id, createdAt, step, entryId } = draft;
+  const navigation = useNavigation();
+  const pagePalette = usePalette();
+  const [isAsking, setAsking] = useState(false);
+  const [triedStep, setTriedStep] = useState('');
+  const keeping = useAction();
+  const stepKey = `${step} ${entryId}`;
+  const hasTried = triedStep === stepKey;
+  const outcome = outcomeOf(draft);
+
+  function send(event: DraftEvent) {
+    // The recorder ends with the form.
+    if (isRecording() && (event.type === 'back' || event.type === 'revise'))
+      void finishRecording().then(() => dispatch(id, event));
+    else dispatch(id, event);
+  }
+
+  function onNext() {
+    send({ type: 'next' });
+    setTriedStep(draftOf(id)?.step === step ? stepKey : '');
+  }
+
+  function close(leave: () => void) {
+    if (useDraftStore.getState().shownId !== id) return;
+    letGo(id);
+    setAsking(false);
+    leave();
+  }
+
+  const discard = () => void discardDraft(id).then(() => close(leavePage));
+  const onKeep = () =>
+    void keeping.run(() => keepForLater(id).then(() => close(() => router.dismissTo('/'))));
+  const onLeave = () => (hasWork(draft) || isRecording() ? setAsking(true) : discard());
+  const onBack = () => (draft.trail.length > 0 ? send({ type: 'back' }) : onLeave());
+  const showRecord = createdAt && router.canGoBack() ? router.dismissTo : router.replace;
+  const onSaved = () => close(() => showRecord({ pathname: '/observation/[id]', params: { id } }));
+
+  // Android's back button and iOS's swipe step back, as the arrow does.
+  usePreventRemove(true, ({ data }) =>
+    useDraftStore.getState().shownId === id ? onBack() : navigation.dispatch(data.action),
+  );
+  useEffect(() => {
+    useDraftStore.setState({ shownId: id, mediaFaults: [] });
+    void recoverShots();
+    return () => letGo(id);
+  }, [id]);
+
+  const Content = STEPS[step];
+  return (
+    <>
+      <PaletteContext value={step === 'form' ? pagePalette : palettes.dark}>
+        <Content
+          draft={draft}
+          entry={entryOf(draft)}
+          hasTried={hasTried}
+          keepError={keeping.error}
+          key={stepKey}
+          obstacle={hasTried ? obstacleOf(draft, true, outcome) : null}
+          onBack={onBack}
+          onKeep={onKeep}
+          onLeave={onLeave}
+          onNext={onNext}
+          onSaved={onSaved}
+          outcome={outcome}
+          send={send}
+        />
+      </PaletteContext>
+      {isAsking && (
+        <LeaveSheet
+          draft={draft}
+          error={keeping.error}
+          onClose={() => setAsking(false)}
+          onDiscard={discard}
+          onKeep={onKeep}
+        />
+      )}
+    </>
+  );
+}
+
 /** All of a draft's steps share one route, so the draft alone says where the user is, also after a restart. */
 export function DraftFlow() {
-  const navigation = useNavigation();
-  const settings = useSettings();
-  const live = useDraftStore((state) => state.draft);
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const live = useDraftStore((state) => state.drafts[id]);
   // The last step stays on screen while the route closes.
   const [draft, setShown] = useState(live);
   if (live && live !== draft) setShown(live);
-  const [isAsking, setAsking] = useState(false);
-
-  async function discard() {
-    setAsking(false);
-    if (!currentDraft()) return;
-    await discardDraft();
-    leavePage();
-  }
-
-  const onLeave = () => (hasWorkToLose() ? setAsking(true) : void discard());
-
-  function onBack() {
-    const previous = draft?.trail.at(-1);
-    if (previous) void goToStep(previous);
-    else onLeave();
-  }
-
-  // Android's back button and iOS's swipe step back, as the arrow does.
-  usePreventRemove(draft !== null, ({ data }) =>
-    currentDraft() ? onBack() : navigation.dispatch(data.action),
-  );
-  useEffect(() => {
-    useDraftStore.setState({ isInterrupted: false });
-    return interruptDraft;
-  }, []);
-
-  if (!draft) return <Redirect href="/" />;
-  const { id, createdAt, step } = draft;
-  const Content = STEPS[step];
-  const onSaved = () =>
-    createdAt && router.canGoBack()
-      ? router.dismissTo({ pathname: '/observation/[id]', params: { id } })
-      : router.replace({ pathname: '/observation/[id]', params: { id } });
-
-  return (
-    <PaletteContext value={step === 'form' ? palettes.light : palettes.dark}>
-      <Content
-        context={contextOf(draft, settings)}
-        draft={draft}
-        goTo={(next) => void goToStep(next)}
-        onBack={onBack}
-        onLeave={onLeave}
-        onSaved={onSaved}
-      />
-      {isAsking && (
-        <ConfirmSheet
-          cancelLabel="Keep editing"
-          confirmLabel="Discard"
-          onCancel={() => setAsking(false)}
-          onConfirm={() => void discard()}
-          text={
-            createdAt
-              ? 'The observation stays as it was saved.'
-              : 'What you locked, typed or recorded will be lost.'
-          }
-          title={createdAt ? 'Discard your changes?' : 'Discard this observation?'}
-        />
-      )}
-    </PaletteContext>
-  );
+  return draft ? <Steps draft={draft} key={draft.id} /> : <Redirect href="/" />;
 }

@@ -1,30 +1,31 @@
 import { Button, Cluster, Notice, Panel, Txt } from '@/components/ui';
-import { describePlace, describeTrueAzimuth, radiusOf } from '@/domain/bearing/describe';
-import { NO_PLACE, resolveBearing, targetOf } from '@/domain/bearing/resolve';
-import { formatMetres, formatRadius, type LatLon, type Refusal } from '@/domain/geo';
+import { describePlace, describeTarget } from '@/domain/bearing/describe';
+import { isVague } from '@/domain/bearing/locate';
+import { NO_PLACE } from '@/domain/draft/entry';
+import type { LatLon, Refusal } from '@/domain/geo';
 import { useNow } from '@/hooks/useNow';
 
+import { VagueNotice } from '../bearing/TargetReadout';
 import { Coordinates } from '../position/Coordinates';
 import { PlaceNotice } from '../position/GpsNotices';
 import type { StepProps } from './draft.types';
 
-function summaryOf({
-  draft,
-  context,
-}: StepProps): { name: string; point: LatLon; line: string } | Refusal {
-  const { place } = draft.first;
-  if (!place) return { error: NO_PLACE };
-  if (draft.type === 'quick') return { name: 'Position', point: place, line: describePlace(place) };
-  const bearing = resolveBearing(draft, context);
-  if ('error' in bearing) return bearing;
-  const line = `${formatMetres(bearing.distanceM)} at ${describeTrueAzimuth(bearing)} · ${formatRadius(radiusOf(bearing))}`;
-  return { name: 'Target', point: targetOf(bearing), line };
+type Summary = { name: string; point: LatLon; line: string; isVague?: boolean };
+
+function summaryOf({ draft, entry: { place }, outcome }: StepProps): Summary | Refusal {
+  if (draft.type === 'quick')
+    return place ? { name: 'Position', point: place, line: describePlace(place) } : NO_PLACE;
+  const { bearings, located } = outcome;
+  if ('error' in located) return located;
+  const line = describeTarget(bearings, located);
+  return { name: 'Target', point: located.target, line, isVague: isVague(bearings, located) };
 }
 
 export function FormPosition(props: StepProps) {
-  const { draft, goTo } = props;
+  const { draft, entry, send } = props;
   const summary = summaryOf(props);
   const now = useNow();
+  const isSingle = draft.entries.length === 1;
   return (
     <Panel>
       {'error' in summary ? (
@@ -32,16 +33,25 @@ export function FormPosition(props: StepProps) {
       ) : (
         <>
           <Txt variant="strong">{`${summary.name}: ${summary.line}`}</Txt>
+          {summary.isVague && <VagueNotice />}
           <Coordinates of={summary.name} point={summary.point} />
         </>
       )}
-      {draft.first.place && (
-        <PlaceNotice nowMs={draft.createdAt ? undefined : now} place={draft.first.place} />
+      {isSingle && entry.place && (
+        <PlaceNotice nowMs={draft.createdAt ? undefined : now} place={entry.place} />
       )}
       <Cluster>
-        <Button label="Change position" onPress={() => goTo('observer')} />
+        {isSingle && (
+          <Button
+            label="Change position"
+            onPress={() => send({ type: 'revise', step: 'observer' })}
+          />
+        )}
         {draft.type === 'bearing' && (
-          <Button label="Change bearing" onPress={() => goTo('bearing')} />
+          <Button
+            label={isSingle ? 'Change bearing' : 'Change bearings'}
+            onPress={() => send({ type: 'revise', step: isSingle ? 'bearing' : 'result' })}
+          />
         )}
       </Cluster>
     </Panel>

@@ -3,52 +3,33 @@ import { useEffect, useEffectEvent } from 'react';
 import { Controller, useForm, useFormState, useWatch } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 
-import {
-  Button,
-  Chip,
-  ChipStrip,
-  Cluster,
-  Field,
-  Notice,
-  Page,
-  RoundButton,
-  Txt,
-  WhenPicker,
-} from '@/components/ui';
+import { Cluster, Field, Page, RoundButton, Txt, WhenPicker } from '@/components/ui';
 import { observationSchema, type FormText } from '@/domain/observation/observation.validation';
-import { suggestSubjects } from '@/domain/observation/subject';
 import { formatZone, isFromThisZone } from '@/domain/observation/time';
-import { useAction } from '@/hooks/useAction';
-import { useRecentSubjects } from '@/hooks/useRecords';
-import { saveDraft } from '@/jobs/endDraft';
-import { editDraft } from '@/store/draftStore';
 
 import { MediaEditor } from '../media/MediaEditor';
 import type { StepProps } from './draft.types';
 import { FormPosition } from './FormPosition';
+import { SaveAction } from './SaveAction';
+import { SubjectChips } from './SubjectChips';
 
 export function FormStep(props: StepProps) {
-  const { draft, onBack, onLeave, onSaved } = props;
+  const { draft, send, onBack, onLeave, onSaved } = props;
   const { control, handleSubmit, setValue, subscribe, trigger } = useForm({
     defaultValues: draft.form,
     resolver: zodResolver(observationSchema(draft.observedAt)),
   });
   const { errors, isSubmitted } = useFormState({ control });
   const subject = useWatch({ control, name: 'subject' });
-  const suggestions = suggestSubjects(useRecentSubjects() ?? [], subject);
-  const saving = useAction();
 
   const mirror = useEffectEvent((values: FormText) => {
     if (JSON.stringify(values) !== JSON.stringify(draft.form))
-      editDraft((latest) => ({ ...latest, form: { ...values } }));
+      send({ type: 'fillForm', change: values });
   });
   useEffect(
     () => subscribe({ formState: { values: true }, callback: ({ values }) => mirror(values) }),
     [subscribe],
   );
-
-  const save = () =>
-    void saving.run(handleSubmit(async (values) => (await saveDraft(values)) && onSaved()));
 
   const textField = (name: keyof FormText, label: string, input?: TextInputProps) => (
     <Controller
@@ -93,30 +74,16 @@ export function FormStep(props: StepProps) {
       corner={<RoundButton icon="close" name="Cancel" onPress={onLeave} />}
       footer={
         <>
-          {saving.error && (
-            <Notice
-              text={saving.error}
-              title="Not saved. Nothing you entered is lost."
-              tone="coral"
-            />
-          )}
           {whenError && (
             <Txt role="alert" tone="coral" variant="small">
               {whenError}
             </Txt>
           )}
-          {suggestions.length > 0 && (
-            <ChipStrip>
-              {suggestions.map((name) => (
-                <Chip
-                  key={name}
-                  label={name}
-                  onPress={() => setValue('subject', name, { shouldValidate: isSubmitted })}
-                />
-              ))}
-            </ChipStrip>
-          )}
-          <Button icon="checkmark" label="Save" onPress={save} variant="primary" />
+          <SubjectChips
+            onChoose={(name) => setValue('subject', name, { shouldValidate: isSubmitted })}
+            typed={subject}
+          />
+          <SaveAction draft={draft} onSaved={onSaved} submit={(save) => handleSubmit(save)()} />
         </>
       }
       onBack={onBack}
@@ -140,7 +107,7 @@ export function FormStep(props: StepProps) {
       {textField('count', 'Count', { inputMode: 'numeric', selectTextOnFocus: true })}
       {textField('behaviour', 'Behaviour', { placeholder: 'Optional' })}
       {textField('notes', 'Notes', { multiline: true, placeholder: 'Optional' })}
-      <MediaEditor items={draft.media} />
+      <MediaEditor draftId={draft.id} items={draft.media} />
     </Page>
   );
 }

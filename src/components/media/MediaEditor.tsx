@@ -34,7 +34,7 @@ function RecordingBar({ sinceMs }: { sinceMs: number }) {
   );
 }
 
-export function MediaEditor({ items }: { items: MediaItem[] }) {
+export function MediaEditor({ draftId, items }: { draftId: string; items: MediaItem[] }) {
   const recorder = useRecorder();
   const sinceMs = useDraftStore((state) => state.recordingSinceMs);
   const faults = useDraftStore((state) => state.mediaFaults);
@@ -62,7 +62,7 @@ export function MediaEditor({ items }: { items: MediaItem[] }) {
                 <RoundButton
                   icon="trash-outline"
                   name={`Remove ${mediaName(item, index)}`}
-                  onPress={() => removeMedia(item.id)}
+                  onPress={() => removeMedia(draftId, item.id)}
                   undoes
                 />
               </View>
@@ -76,25 +76,25 @@ export function MediaEditor({ items }: { items: MediaItem[] }) {
             disabled={noCamera}
             icon="camera-outline"
             label="Take photo"
-            onPress={add(() => addFromCamera('photo'))}
+            onPress={add(() => addFromCamera(draftId, 'photo'))}
           />
           <Button
             disabled={noCamera || (noMicrophone && videoNeedsMicrophone())}
             icon="videocam-outline"
             label="Record video"
-            onPress={add(() => addFromCamera('video'))}
+            onPress={add(() => addFromCamera(draftId, 'video'))}
           />
           <Button
             disabled={noMicrophone}
             icon="mic-outline"
             label="Record audio"
-            onPress={add(() => startRecording(recorder))}
+            onPress={add(() => startRecording(draftId, recorder))}
           />
           <Button
             disabled={isBusy}
             icon="images-outline"
             label="Pick from gallery"
-            onPress={add(addFromGallery)}
+            onPress={add(() => addFromGallery(draftId))}
           />
         </Cluster>
       ) : (

@@ -1,25 +1,25 @@
 import { router } from 'expo-router';
 
-import { Badge, Button, Fact, Hero, Page, Panel, RoundButton, Row, Txt } from '@/components/ui';
+import { Badge, Fact, Hero, Page, Panel, RoundButton, Row, Txt } from '@/components/ui';
 import { describePlace } from '@/domain/bearing/describe';
-import { observerOf } from '@/domain/bearing/place';
 import { formatRadius } from '@/domain/geo';
 import { recordMapShapes } from '@/domain/map/shapes';
-import { positionOf, quickPlaceOf, recordRadius, TYPE_NAMES } from '@/domain/observation/record';
+import { locatedOf, positionOf, quickPlaceOf, TYPE_NAMES } from '@/domain/observation/record';
 import { formatStamp, formatStampHere, stampOf } from '@/domain/observation/time';
-import { startBearingFrom, startEdit } from '@/jobs/startDraft';
+import { startEdit } from '@/jobs/startDraft';
 
-import { BearingFacts, TargetReadout } from '../bearing/BearingFacts';
+import { TargetReadout } from '../bearing/TargetReadout';
 import { MapCanvas } from '../map/MapCanvas';
 import { MediaGallery } from '../media/MediaGallery';
 import { Coordinates } from '../position/Coordinates';
 import { PlaceNotice } from '../position/GpsNotices';
 import { leavePage, openDraft } from '../shell/navigation';
 import { DetailActions } from './DetailActions';
+import { BearingCards, MoreBearings } from './DetailBearings';
 import type { RecordProps } from './WithRecord';
 
 function QuickReadout({ record }: RecordProps) {
-  const radiusM = recordRadius(record);
+  const radiusM = record.uncertaintyRadiusM;
   return (
     <>
       <Row wraps>
@@ -38,7 +38,7 @@ function QuickReadout({ record }: RecordProps) {
 }
 
 export function DetailScreen({ record }: RecordProps) {
-  const { bearing } = record;
+  const located = record.type === 'bearing' ? locatedOf(record) : null;
   const saved = (moment: string) => formatStamp(stampOf(Date.parse(moment)));
   return (
     <Page
@@ -56,7 +56,7 @@ export function DetailScreen({ record }: RecordProps) {
         {record.subject}
       </Txt>
       <Row wraps>
-        <Badge label={TYPE_NAMES[record.type]} tone={bearing ? 'coral' : 'blue'} />
+        <Badge label={TYPE_NAMES[record.type]} tone={located ? 'coral' : 'blue'} />
         <Txt tone="muted">{formatStampHere(record.observedAt)}</Txt>
         <Badge label={`Count ${record.count}`} tone="green" />
       </Row>
@@ -67,24 +67,15 @@ export function DetailScreen({ record }: RecordProps) {
           onPress: () => router.navigate({ pathname: '/bearing/find', params: { id: record.id } }),
         }}
       >
-        {bearing ? (
-          <TargetReadout bearing={bearing} target={positionOf(record)} withMinutes />
+        {located ? (
+          <TargetReadout bearings={record.bearings} located={located} />
         ) : (
           <QuickReadout record={record} />
         )}
       </Hero>
-      {bearing ? (
-        <Button
-          icon="add"
-          label="Another from here"
-          // In place of this page, or a morning in a hide would take as many steps back.
-          onPress={() => openDraft(() => startBearingFrom(observerOf(bearing)), router.replace)}
-        />
-      ) : (
-        <PlaceNotice place={quickPlaceOf(record)} />
-      )}
+      {located ? <MoreBearings record={record} /> : <PlaceNotice place={quickPlaceOf(record)} />}
       <MapCanvas {...recordMapShapes(record)} height={220} />
-      {bearing && <BearingFacts bearing={bearing} capturedAt={new Date(record.createdAt)} />}
+      {located && <BearingCards located={located} record={record} />}
       {Boolean(record.behaviour ?? record.notes) && (
         <Panel>
           {record.behaviour && <Fact label="Behaviour" value={record.behaviour} variant="body" />}

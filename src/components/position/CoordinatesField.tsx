@@ -1,25 +1,26 @@
 import { Button, Field, Notice, Txt } from '@/components/ui';
-import type { Place, StationInput } from '@/domain/bearing/bearing.types';
+import type { Place } from '@/domain/bearing/bearing.types';
 import { placeFromText } from '@/domain/bearing/place';
 import { describeHemispheres, parsePosition } from '@/domain/geo';
-import { useSettled } from '@/hooks/useSettled';
+import { useShownError } from '@/hooks/useShownError';
 
 type CoordinatesFieldProps = {
-  station: StationInput;
+  text: string;
+  /** What the text was read as, or which of its readings was chosen. */
+  place: Place | null;
   /** The user has tried to go on, so an error shows at once. */
-  isInsisting: boolean;
+  hasTried: boolean;
   onChange(place: Place | null, text: string): void;
   onSubmit(): void;
 };
 
 export function CoordinatesField({
-  station,
-  isInsisting,
+  text,
+  place,
+  hasTried,
   onChange,
   onSubmit,
 }: CoordinatesFieldProps) {
-  const text = station.placeText;
-  const isSettled = useSettled(text);
   const parsed = text ? parsePosition(text) : null;
   const reading = parsed && 'value' in parsed ? parsed : null;
 
@@ -36,17 +37,21 @@ export function CoordinatesField({
       <Field
         autoCapitalize="none"
         autoCorrect={false}
-        error={parsed && 'error' in parsed && (isSettled || isInsisting) ? parsed.error : undefined}
+        error={useShownError(
+          text,
+          parsed && 'error' in parsed ? parsed.error : undefined,
+          hasTried,
+        )}
         label="Coordinates"
         onChangeText={onChangeText}
         onSubmitEditing={onSubmit}
         placeholder="WGS84, LV95 or a map link"
         value={text}
       />
-      {reading?.alternative && !station.place && (
+      {reading?.alternative && !place && (
         <Notice
           title="This can be read in two ways. Which do you mean?"
-          tone={isInsisting ? 'coral' : 'amber'}
+          tone={hasTried ? 'coral' : 'amber'}
         >
           {[reading.value, reading.alternative].map((point) => (
             <Button

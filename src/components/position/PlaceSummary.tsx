@@ -6,9 +6,9 @@ import { Coordinates } from './Coordinates';
 
 type PlaceSummaryProps = { title: string; place: Place; note?: string };
 
-export function PlaceSummary({ title, place, note }: PlaceSummaryProps) {
+export function PlaceLines({ title, place, note }: PlaceSummaryProps) {
   return (
-    <Panel>
+    <>
       <Row wraps>
         <Txt role="heading" variant="heading">
           {title}
@@ -21,6 +21,14 @@ export function PlaceSummary({ title, place, note }: PlaceSummaryProps) {
           {note}
         </Txt>
       )}
+    </>
+  );
+}
+
+export function PlaceSummary(props: PlaceSummaryProps) {
+  return (
+    <Panel>
+      <PlaceLines {...props} />
     </Panel>
   );
 }

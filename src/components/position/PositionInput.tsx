@@ -1,49 +1,42 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Chip, Notice, Row, Txt } from '@/components/ui';
-import type { StationInput, StationKey } from '@/domain/bearing/bearing.types';
-import { observerOf, placeFromFix, placeFromPin } from '@/domain/bearing/place';
-import { NO_PLACE } from '@/domain/bearing/resolve';
+import { Answer, Chip, Row, Txt } from '@/components/ui';
+import type { Place } from '@/domain/bearing/bearing.types';
+import { placeFromFix, placeFromPin } from '@/domain/bearing/place';
+import { NO_PLACE } from '@/domain/draft/entry';
 import type { LatLon } from '@/domain/geo';
 import { markerAt } from '@/domain/map/shapes';
 import { formatAge } from '@/domain/observation/time';
 import { useNow } from '@/hooks/useNow';
 import { useLastBearing } from '@/hooks/useRecords';
 import { useGps } from '@/hooks/useSensors';
-import { choosePlace, followGps } from '@/jobs/editStation';
 
+import type { StepProps } from '../draft/draft.types';
 import { MapCanvas } from '../map/MapCanvas';
 import { CoordinatesField } from './CoordinatesField';
 import { AccessNotice, FixNotice, PlaceNotice } from './GpsNotices';
 import { PlaceSummary } from './PlaceSummary';
 
-type PositionInputProps = {
-  stationKey: StationKey;
-  station: StationInput;
+type PositionInputProps = Pick<StepProps, 'entry' | 'hasTried' | 'send'> & {
   title: string;
-  /** A place already entered, which the map shows too. */
-  landmark?: LatLon | null;
-  isInsisting: boolean;
+  /** The places of the other bearings, which the map shows too. */
+  landmarks: LatLon[];
   onSubmit(): void;
 };
 
 /** The one way to enter a position: GPS, a pin, typed text, or the last record's. */
-export function PositionInput({
-  stationKey,
-  station,
-  title,
-  landmark,
-  isInsisting,
-  onSubmit,
-}: PositionInputProps) {
+export function PositionInput(props: PositionInputProps) {
+  const { entry, hasTried, send, title, landmarks, onSubmit } = props;
   const { fix } = useGps();
   const now = useNow();
   const last = useLastBearing();
-  const [way, setWay] = useState(station.place?.source === 'pin' ? 'pin' : null);
-  const isLive = station.gps === 'live';
-  const place = isLive && fix ? placeFromFix(fix, now) : station.place;
-  const centre = place ?? landmark ?? fix ?? (last && observerOf(last));
+  const [way, setWay] = useState(entry.place?.source === 'pin' ? 'pin' : null);
+  const isLive = entry.placeRule === 'followsGps';
+  const place = isLive ? fix && placeFromFix(fix, now) : entry.place;
+  const centre = place ?? landmarks[0] ?? fix ?? last?.place;
+  const choosePlace = (chosen: Place | null, text?: string) =>
+    send({ type: 'choosePlace', place: chosen, text });
 
   function choose(next: typeof way, apply?: () => void) {
     Keyboard.dismiss();
@@ -56,9 +49,9 @@ export function PositionInput({
       <Row wraps>
         <Chip
           icon="locate"
-          isOn={station.gps !== 'off' && way !== 'pin'}
+          isOn={(isLive || (entry.placeRule === 'frozen' && place !== null)) && way !== 'pin'}
           label="GPS"
-          onPress={() => choose(null, () => followGps(stationKey))}
+          onPress={() => choose(null, () => send({ type: 'useGps' }))}
         />
         <Chip
           icon="pin-outline"
@@ -66,25 +59,26 @@ export function PositionInput({
           label="Pin on map"
           onPress={() => choose('pin')}
         />
-        {last && stationKey === 'first' && (
+        {last && landmarks.length === 0 && (
           <Chip
             icon="repeat"
             isOn={way === 'last'}
             label="Same place as last"
-            onPress={() => choose('last', () => choosePlace(stationKey, observerOf(last)))}
+            onPress={() => choose('last', () => choosePlace(last.place))}
           />
         )}
       </Row>
       <CoordinatesField
-        isInsisting={isInsisting}
+        hasTried={hasTried}
         onChange={(typed, text) => {
           setWay(null);
-          choosePlace(stationKey, typed, text);
+          choosePlace(typed, text);
         }}
         onSubmit={onSubmit}
-        station={station}
+        place={entry.place}
+        text={entry.typing.place ?? ''}
       />
-      {isInsisting && !place && !station.placeText && <Notice title={NO_PLACE} tone="coral" />}
+      {hasTried && !place && !entry.typing.place && <Answer title={NO_PLACE.error} tone="coral" />}
       {way === 'pin' && (
         <>
           <Txt tone="muted" variant="small">
@@ -95,10 +89,12 @@ export function PositionInput({
             height={300}
             isInteractive
             markers={[
-              landmark && markerAt('observer', landmark, 'First station'),
-              place && markerAt('observer', place, title),
-            ].flatMap((marker) => marker ?? [])}
-            onPick={(point, scale) => choosePlace(stationKey, placeFromPin(point, scale))}
+              ...landmarks.map((at, index) =>
+                markerAt('observer', at, `Other observer ${index + 1}`),
+              ),
+              ...(place ? [markerAt('observer', place, title)] : []),
+            ]}
+            onPick={(point, scale) => choosePlace(placeFromPin(point, scale))}
           />
         </>
       )}

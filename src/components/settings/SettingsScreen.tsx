@@ -1,48 +1,15 @@
 import { useState } from 'react';
 
-import { Choice, Fact, Field, Notice, Page, Panel, Txt } from '@/components/ui';
-import { describeDeclination } from '@/domain/bearing/describe';
+import { Answer, Choice, Fact, Page, Panel, Txt } from '@/components/ui';
 import { messageOf } from '@/domain/errors';
-import { parseDeclination, SYSTEM_NAMES } from '@/domain/geo';
+import { SYSTEM_NAMES } from '@/domain/geo';
 import type { Settings } from '@/domain/settings/settings.types';
-import { useSettled } from '@/hooks/useSettled';
 import { changeSettings } from '@/jobs/settings';
 import { useSettings } from '@/store/settingsStore';
 
 import { leavePage } from '../shell/navigation';
 import { DeleteAllData } from './DeleteAllData';
-
-type ManualDeclinationProps = { deg: number; onChange(deg: number): void };
-
-function ManualDeclination({ deg, onChange }: ManualDeclinationProps) {
-  const [text, setText] = useState(String(deg));
-  const isSettled = useSettled(text);
-  const parsed = parseDeclination(text);
-
-  function onChangeText(typed: string) {
-    setText(typed);
-    const next = parseDeclination(typed);
-    if ('value' in next) onChange(next.value);
-  }
-
-  return (
-    <>
-      {/* The full keyboard, because iOS's number pads have no minus. */}
-      <Field
-        autoCorrect={false}
-        error={isSettled && 'error' in parsed ? parsed.error : undefined}
-        label="Manual declination"
-        onChangeText={onChangeText}
-        unit="°"
-        value={text}
-      />
-      <Txt
-        tone="muted"
-        variant="small"
-      >{`East is positive, west negative. In use: ${describeDeclination({ deg, source: 'manual' }, new Date())}.`}</Txt>
-    </>
-  );
-}
+import { ManualDeclination } from './ManualDeclination';
 
 export function SettingsScreen() {
   const settings = useSettings();
@@ -55,7 +22,7 @@ export function SettingsScreen() {
   return (
     <Page onBack={leavePage} title="Settings">
       {error && (
-        <Notice
+        <Answer
           text={error}
           title="The change will be forgotten when the app closes"
           tone="coral"

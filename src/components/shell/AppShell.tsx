@@ -7,7 +7,6 @@ import { useLaunch } from '@/hooks/useLaunch';
 import { system } from '@/services/system/system';
 import { MAX_WIDTH_PX } from '@/theme';
 
-import { ResumeOffer } from '../draft/ResumeOffer';
 import { AppWindow } from './AppWindow';
 import { covering } from './covering';
 
@@ -25,7 +24,6 @@ export function AppShell() {
             screenOptions={{ headerShown: false, presentation: covering.presentation }}
           />
         )}
-        {isReady && <ResumeOffer />}
         {error !== undefined && (
           <Page title="Bird Observation Bearing">
             <NextStep

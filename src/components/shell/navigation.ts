@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
 
-import { currentDraft } from '@/store/draftStore';
+import { useDraftStore } from '@/store/draftStore';
 import { useRecordsStore } from '@/store/recordsStore';
-
-export const DRAFT_ROUTE = '/observation/draft';
 
 /** A page opened by a link has nothing behind it. */
 export const leavePage = () => (router.canGoBack() ? router.back() : router.replace('/'));
@@ -13,10 +11,11 @@ export const openCapture = () => router.navigate('/');
 export const openRecord = (id: string) =>
   router.navigate({ pathname: '/observation/[id]', params: { id } });
 
-/** The second of two quick taps must not replace the draft of the first. */
-export function openDraft(start: () => void, go = router.navigate) {
-  if (!currentDraft()) start();
-  go(DRAFT_ROUTE);
+/** `start` gives the draft's id. The second of two quick taps finds the first one's draft, and starts none. */
+export function openDraft(start: () => string, go = router.navigate) {
+  const id = useDraftStore.getState().shownId ?? start();
+  useDraftStore.setState({ shownId: id });
+  go({ pathname: '/observation/draft', params: { id } });
 }
 
 export function openExport(exportIds: string[]) {

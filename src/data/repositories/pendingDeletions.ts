@@ -3,10 +3,14 @@ import { IN_LIST, selectAll, withDb } from '../connection';
 export const addPendingDeletion = (fileUri: string) =>
   withDb((db) => db.runAsync('INSERT INTO pendingDeletions (fileUri) VALUES (?)', fileUri));
 
-export const readPendingDeletions = async () =>
-  (await selectAll<{ fileUri: string }>('SELECT fileUri FROM pendingDeletions')).map(
-    (row) => row.fileUri,
+/** Without the files that a stored draft names, even one that cannot be read. */
+export async function readPendingDeletions() {
+  const rows = await selectAll<{ fileUri: string }>(
+    `SELECT fileUri FROM pendingDeletions
+     WHERE NOT EXISTS (SELECT 1 FROM drafts WHERE instr(json, fileUri))`,
   );
+  return rows.map((row) => row.fileUri);
+}
 
 export const logFailedDeletion = (fileUri: string, message: string) =>
   withDb((db) =>

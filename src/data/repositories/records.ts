@@ -21,20 +21,17 @@ export function readRecords(ids: string[]): Promise<ObservationRecord[]> {
       list,
     );
     const bearingRows = await db.getAllAsync<BearingRow>(
-      `SELECT * FROM bearings WHERE id ${IN_LIST}`,
-      JSON.stringify(rows.map((row) => row.bearingId)),
+      `SELECT * FROM bearings WHERE observationId ${IN_LIST} ORDER BY observationId, ordinal`,
+      list,
     );
     const media = await db.getAllAsync<MediaItem>(
       `SELECT * FROM media WHERE observationId ${IN_LIST} ORDER BY rowid`,
       list,
     );
 
-    const bearings = new Map<string | null, Bearing>(
-      bearingRows.map((row) => [row.id, bearingOfRow(row)]),
-    );
     return rows.map((row) => ({
       ...observationOfRow(row),
-      bearing: bearings.get(row.bearingId) ?? null,
+      bearings: bearingRows.filter((item) => item.observationId === row.id).map(bearingOfRow),
       media: media.filter((item) => item.observationId === row.id),
     }));
   });
@@ -43,7 +40,9 @@ export function readRecords(ids: string[]): Promise<ObservationRecord[]> {
 export const readRecord = async (id: string) => (await readRecords([id]))[0] ?? null;
 
 export async function readLastBearing(): Promise<Bearing | null> {
-  const [row] = await selectAll<BearingRow>('SELECT * FROM bearings ORDER BY rowid DESC LIMIT 1');
+  const [row] = await selectAll<BearingRow>(`SELECT * FROM bearings
+     WHERE observationId = (SELECT id FROM observations WHERE type = 'bearing' ORDER BY seq DESC LIMIT 1)
+     ORDER BY ordinal DESC LIMIT 1`);
   return row ? bearingOfRow(row) : null;
 }
 
@@ -64,35 +63,38 @@ async function dropMedia(db: Db, condition: string, ...params: string[]) {
   await db.runAsync(`DELETE FROM media WHERE ${condition}`, params);
 }
 
-/** Writes the whole record and ends the draft, or changes nothing. */
-export function writeRecord({ bearing, media, ...observation }: ObservationRecord) {
+/** Writes the whole record and ends its draft, or changes nothing. */
+export function writeRecord({ bearings, media, ...observation }: ObservationRecord) {
   return inTransaction(async (db) => {
-    if (bearing) await upsert(db, 'bearings', bearingRow(bearing));
+    // The record and its first bearing point at each other.
+    await db.execAsync('PRAGMA defer_foreign_keys = ON');
     await upsert(db, 'observations', observationRow(observation));
+    await db.runAsync('DELETE FROM bearings WHERE observationId = ?', observation.id);
+    for (const [ordinal, bearing] of bearings.entries())
+      await upsert(db, 'bearings', bearingRow(bearing, observation.id, ordinal));
     await dropMedia(db, 'observationId = ?', observation.id);
     for (const item of media) await upsert(db, 'media', item);
     await db.runAsync(
       `DELETE FROM pendingDeletions WHERE fileUri ${IN_LIST}`,
       JSON.stringify(media.map((item) => item.fileUri)),
     );
-    await db.execAsync('DELETE FROM draft');
+    await db.runAsync('DELETE FROM drafts WHERE id = ?', observation.id);
   });
 }
 
-export function eraseRecord({ id, bearingId }: Pick<ObservationRecord, 'id' | 'bearingId'>) {
+/** Its bearings go with it, and so does an edit of it that was left open. */
+export function eraseRecord(id: string) {
   return inTransaction(async (db) => {
     await dropMedia(db, 'observationId = ?', id);
     await db.runAsync('DELETE FROM observations WHERE id = ?', id);
-    await db.runAsync('DELETE FROM bearings WHERE id = ?', [bearingId]);
+    await db.runAsync('DELETE FROM drafts WHERE id = ?', id);
   });
 }
 
 export function eraseEverything() {
   return inTransaction(async (db) => {
     await dropMedia(db, 'TRUE');
-    await db.execAsync(
-      'DELETE FROM observations; DELETE FROM bearings; DELETE FROM draft; DELETE FROM settings',
-    );
+    await db.execAsync('DELETE FROM observations; DELETE FROM drafts; DELETE FROM settings');
   });
 }
 

@@ -8,7 +8,7 @@ export function readStatistics(today: Date): Promise<Statistics> {
   return withDb(async (db) => {
     const totals = await db.getFirstAsync<Totals>(
       `SELECT (SELECT count(*) FROM observations) AS total, count(*) AS bearings, avg(distanceM) AS averageDistanceM
-       FROM bearings`,
+       FROM bearings WHERE ordinal = 0`,
     );
     // A subject is named as it was last spelled.
     const subjects = await db.getAllAsync<{

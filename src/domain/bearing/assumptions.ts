@@ -1,3 +1,4 @@
+import { ESTIMATE_ERROR_FRACTION } from '../geo';
 import type { CompassAccuracy } from './bearing.types';
 
 /** Default ± bounds. They are assumptions, not measurements of any phone. */
@@ -6,9 +7,8 @@ export const ASSUMED = {
     CompassAccuracy,
     number
   >,
-  typedAzimuthErrorDeg: 2,
-  estimateShare: 0.25,
-  measuredShare: 0.01,
+  estimateFraction: ESTIMATE_ERROR_FRACTION,
+  measuredFraction: 0.01,
   minDistanceErrorM: 1,
   minPlaceAccuracyM: 5,
   gridPinAccuracyM: 50,
@@ -16,6 +16,14 @@ export const ASSUMED = {
   /** How far from its aim a fingertip lands. */
   fingerPx: 12,
 } as const;
+
+/** The ways of finding a direction that the user chooses from, with the ± that each stands for. */
+export const AZIMUTH_METHODS = [
+  { name: 'Exact figure or sighting compass', errorDeg: 2 },
+  { name: 'Hand compass', errorDeg: 5 },
+  { name: 'By ear', errorDeg: 25 },
+  { name: 'Radio antenna', errorDeg: 45 },
+] as const;
 
 export type MapScale = { metresPerPx: number; hasTiles: boolean };
 

@@ -9,7 +9,7 @@ export type Declination = { deg: number; source: 'device' | 'model' | 'manual' }
 export type Fix = LatLon & {
   accuracyM: number | null;
   atMs: number;
-  /** False for a fix from before the screen woke: the user may have walked on. */
+  /** False for a fix from before the GPS was last started: the user may have walked on. */
   sinceWake: boolean;
 };
 
@@ -21,61 +21,44 @@ export type Place = LatLon & {
   fixStale: boolean;
 };
 
-/** Where someone stood and which way they looked. */
-export type Station = {
-  observerLat: number;
-  observerLon: number;
-  observerE: number | null;
-  observerN: number | null;
-  observerAccuracyM: number | null;
-  observerSource: PositionSource;
-  observerFixAt: string | null;
-  observerFixStale: boolean;
-  azimuthDeg: number;
-  azimuthSource: 'compass' | 'manual';
-  azimuthErrorDeg: number;
-  magneticAzimuthDeg: number | null;
-  compassAccuracy: CompassAccuracy;
-  declinationDeg: number;
-  declinationSource: Declination['source'];
-};
-
-export type Range = {
-  distanceM: number;
-  distanceErrorM: number;
-  distanceSource: DistanceSource;
-  slopeDistanceM: number | null;
-  slopeAngleDeg: number | null;
-  secondStation: Station | null;
-};
-
-export type Measurement = Station & Range;
-export type Bearing = Measurement & { id: string };
-
-/** A station while it is being entered. */
-export type StationInput = {
-  place: Place | null;
-  placeText: string;
-  /** `live` follows the GPS, `held` is a fix that Lock may take anew, `off` is left alone. */
-  gps: 'live' | 'held' | 'off';
-  azimuthText: string;
+/** A direction as it was read. `trueAzimuth` gives the one that leads to the target. */
+export type Azimuth = {
+  deg: number;
   north: North;
-  /** Set while the azimuth is the compass's own reading. */
-  compass: CompassAccuracy | null;
-  /** The declination already used; null leaves it to the settings and the place. */
-  declination: Declination | null;
-  /** Null takes the default. */
-  azimuthErrorDeg: number | null;
+  source: 'compass' | 'manual';
+  compassAccuracy: CompassAccuracy;
+  declination: Declination;
+  errorDeg: number;
 };
 
-export type RangeInput = {
+export type Distance = {
+  /** Horizontal. */
+  metres: number;
+  errorM: number;
+  /** `cross` is no reading: it is the way to a target that several bearings found. */
   source: DistanceSource;
-  text: string;
-  isLineOfSight: boolean;
-  angleText: string;
-  /** Null takes the default. */
-  errorM: number | null;
+  /** The line of sight that `metres` comes from. */
+  slope: { metres: number; angleDeg: number } | null;
 };
 
-export type StationKey = 'first' | 'second';
-export type BearingInput = Record<StationKey, StationInput> & { range: RangeInput };
+/** One fact: at this time, from this place, in this direction, and perhaps this far. */
+export type Bearing = {
+  id: string;
+  /** ISO 8601 with the UTC offset of where it was taken. */
+  takenAt: string;
+  place: Place;
+  azimuth: Azimuth;
+  distance: Distance | null;
+};
+
+/** What the compass gave at the moment of Lock. */
+export type CompassLock = {
+  magneticDeg: number;
+  /** Null while the place is unknown. */
+  declination: Declination | null;
+  accuracy: CompassAccuracy;
+  /** A tilt or interference warning was showing. */
+  isDisturbed: boolean;
+  /** How far the top edge pointed up, or down if negative. */
+  pitchDeg: number | null;
+};

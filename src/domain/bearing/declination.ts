@@ -1,10 +1,15 @@
 import { magneticField, MODEL_VALID_UNTIL } from 'magvar';
 
-import { roundAzimuth, roundTo, type LatLon } from '../geo';
+import { roundTo, wrap180, type LatLon } from '../geo';
 import type { Settings } from '../settings/settings.types';
-import type { Declination, North, Station } from './bearing.types';
+import type { Declination } from './bearing.types';
 
 export type DeclinationSettings = Pick<Settings, 'declinationMode' | 'manualDeclinationDeg'>;
+
+/** A corrected position keeps its declination while the model's there is this close to it. */
+const SAME_REGION_DEG = 0.5;
+/** A manual value that is farther than this from the model's is probably a slip. */
+const PLAUSIBLE_DEG = 5;
 
 /** The World Magnetic Model at sea level. */
 export function earthField({ lat, lon }: LatLon, when: Date) {
@@ -12,42 +17,33 @@ export function earthField({ lat, lon }: LatLon, when: Date) {
   return { declinationDeg: roundTo(field.declination, 2), strengthUt: field.f / 1000 };
 }
 
-export const declinationOf = (station: Station): Declination => ({
-  deg: station.declinationDeg,
-  source: station.declinationSource,
-});
-
 export const isModelOutdated = (when: Date) => when.getUTCFullYear() >= MODEL_VALID_UNTIL;
 
-export function declinationAt(
-  place: LatLon,
-  when: Date,
-  settings: DeclinationSettings,
-): Declination {
-  return (
-    manualDeclination(settings) ?? { deg: earthField(place, when).declinationDeg, source: 'model' }
-  );
-}
+export const modelDeclination = (place: LatLon, when: Date): Declination => ({
+  deg: earthField(place, when).declinationDeg,
+  source: 'model',
+});
 
-const manualDeclination = (settings: DeclinationSettings): Declination | null =>
-  settings.declinationMode === 'manual'
-    ? { deg: settings.manualDeclinationDeg, source: 'manual' }
-    : null;
-
-/** For the live compass: the user's value, else the device's, else the model's. Null with none. */
-export function liveDeclination(
+/** For a new reading: the user's value, else the device's, else the model's. Null with none. */
+export function declinationFor(
   settings: DeclinationSettings,
   deviceDeg: number | null,
   place: LatLon | null,
   when: Date,
 ): Declination | null {
-  if (settings.declinationMode === 'auto' && deviceDeg !== null)
-    return { deg: deviceDeg, source: 'device' };
-  return place ? declinationAt(place, when, settings) : manualDeclination(settings);
+  if (settings.declinationMode === 'manual')
+    return { deg: settings.manualDeclinationDeg, source: 'manual' };
+  if (deviceDeg !== null) return { deg: deviceDeg, source: 'device' };
+  return place && modelDeclination(place, when);
 }
 
-/** What the dial shows and Lock takes. Without a declination it stays magnetic, and says so. */
-export function shownAzimuth(magneticDeg: number, declination: Declination | null) {
-  const north: North = declination ? 'true' : 'magnetic';
-  return { deg: roundAzimuth(magneticDeg + (declination?.deg ?? 0)), north };
+const gapDeg = (a: Declination, b: Declination) => Math.abs(wrap180(a.deg - b.deg));
+
+/** For a reading whose position was corrected to `place`. */
+export function declinationAfterMove(used: Declination, place: LatLon, when: Date): Declination {
+  const model = modelDeclination(place, when);
+  return used.source !== 'manual' && gapDeg(used, model) > SAME_REGION_DEG ? model : used;
 }
+
+export const isImplausible = (manual: Declination, model: Declination) =>
+  gapDeg(manual, model) > PLAUSIBLE_DEG;

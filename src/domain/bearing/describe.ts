@@ -3,19 +3,19 @@ import {
   formatDeclination,
   formatMetres,
   formatRadius,
-  uncertaintyParts,
-  uncertaintyRadius,
+  formatRoughMetres,
+  type LocatedTarget,
 } from '../geo';
+import { trueAzimuth } from './azimuth';
 import type {
+  Azimuth,
+  Bearing,
   Declination,
+  Distance,
   DistanceSource,
-  Measurement,
   Place,
-  Range,
-  Station,
 } from './bearing.types';
-import { crossBearings } from './crossBearing';
-import { declinationOf, isModelOutdated } from './declination';
+import { isModelOutdated } from './declination';
 import { accuracyOf } from './place';
 
 export const DISTANCE_SOURCE_NAMES: Record<DistanceSource, string> = {
@@ -32,31 +32,10 @@ const DECLINATION_SOURCE_NAMES = {
   manual: 'set by hand',
 };
 
-const LARGEST_SHARE = {
-  observer: 'Most of it comes from the observer’s position. A better fix would shrink it.',
-  azimuth: 'Most of it comes from the azimuth. A sighting compass would shrink it.',
-  distance:
-    'Most of it comes from the distance. A rangefinder or a wide cross bearing would shrink it.',
-  sphere: 'Most of it comes from treating the Earth as a sphere.',
-};
-
-const uncertaintyInput = (bearing: Measurement) => ({
-  ...bearing,
-  observerAccuracyM: accuracyOf(bearing),
-});
-
-export const radiusOf = (bearing: Measurement) => uncertaintyRadius(uncertaintyInput(bearing));
-
-export function describeLargestShare(bearing: Measurement): string {
-  const parts = uncertaintyParts(uncertaintyInput(bearing));
-  const names = Object.keys(parts) as (keyof typeof parts)[];
-  return LARGEST_SHARE[
-    names.reduce((largest, name) => (parts[name] > parts[largest] ? name : largest))
-  ];
+export function describeAccuracy(accuracyM: number | null): string {
+  if (accuracyM === null) return 'accuracy unknown';
+  return accuracyM < 1 ? `± ${formatMetres(accuracyM)}` : formatRadius(accuracyM);
 }
-
-export const describeAccuracy = (accuracyM: number | null) =>
-  accuracyM === null ? 'accuracy unknown' : formatRadius(accuracyM);
 
 export const describePlace = (place: Place) =>
   `${PLACE_SOURCE_NAMES[place.source]} · ${describeAccuracy(place.accuracyM)}`;
@@ -66,33 +45,63 @@ export function describeDeclination({ deg, source }: Declination, when: Date): s
   return `Declination ${formatDeclination(deg)}, ${DECLINATION_SOURCE_NAMES[source]}${caveat}`;
 }
 
-export const describeTrueAzimuth = (station: Station) =>
-  `${azimuthDigits(station.azimuthDeg)}° true`;
+export const describeTrueAzimuth = (azimuth: Azimuth) =>
+  `${azimuthDigits(trueAzimuth(azimuth))}° true`;
 
 /** How the azimuth came about, with both values where it was magnetic. */
-export function describeAzimuth(station: Station, capturedAt: Date): string {
-  const { magneticAzimuthDeg, azimuthSource } = station;
-  const read =
-    magneticAzimuthDeg === null ? 'true' : `${azimuthDigits(magneticAzimuthDeg)}° magnetic`;
+export function describeAzimuth({ azimuth, takenAt }: Bearing): string {
+  const { deg, north, source } = azimuth;
+  const read = north === 'true' ? 'true' : `${azimuthDigits(deg)}° magnetic`;
   const origin =
-    azimuthSource === 'compass'
-      ? `Compass (${station.compassAccuracy} accuracy), read as ${read}`
+    source === 'compass'
+      ? `Compass (${azimuth.compassAccuracy} accuracy), read as ${read}`
       : `Typed as ${read}`;
-  const line = `${origin} · ± ${station.azimuthErrorDeg}°`;
-  if (azimuthSource === 'manual' && magneticAzimuthDeg === null) return line;
-  return `${line}\n${describeDeclination(declinationOf(station), capturedAt)}`;
+  const line = `${origin} · ± ${azimuth.errorDeg}°`;
+  if (source === 'manual' && north === 'true') return line;
+  return `${line}\n${describeDeclination(azimuth.declination, new Date(takenAt))}`;
 }
 
-export const describeRange = ({ distanceM, distanceErrorM }: Range) =>
-  `${formatMetres(distanceM)} ${formatRadius(distanceErrorM)}`;
+export const describeRange = ({ metres, errorM }: Distance) =>
+  `${formatMetres(metres)} ${formatRadius(errorM)}`;
 
-export function describeDistance(bearing: Measurement): string {
-  const { slopeDistanceM, slopeAngleDeg, secondStation } = bearing;
-  const line = `${DISTANCE_SOURCE_NAMES[bearing.distanceSource]} · ${formatRadius(bearing.distanceErrorM)}`;
-  if (slopeDistanceM !== null)
-    return `${line}\n${formatMetres(slopeDistanceM)} line of sight at ${slopeAngleDeg}°`;
-  const crossing = secondStation && crossBearings(bearing, secondStation);
-  return crossing && 'angleDeg' in crossing
-    ? `${line}\nThe rays cross at ${Math.round(crossing.angleDeg)}°`
+export function describeDistance({ source, errorM, slope }: Distance): string {
+  if (source === 'cross') return 'To where the bearings cross';
+  const line = `${DISTANCE_SOURCE_NAMES[source]} · ${formatRadius(errorM)}`;
+  return slope
+    ? `${line}\n${formatMetres(slope.metres)} line of sight at ${slope.angleDeg}°`
     : line;
+}
+
+export function describeTarget(bearings: Bearing[], { radiusM }: LocatedTarget): string {
+  const [only] = bearings;
+  const from =
+    bearings.length === 1 && only?.distance
+      ? `${formatMetres(only.distance.metres)} at ${describeTrueAzimuth(only.azimuth)}`
+      : `from ${bearings.length} bearings`;
+  return `${from} · ${formatRadius(radiusM)}`;
+}
+
+/** How well one of several bearings agrees with their target. */
+export function describeMiss(bearing: Bearing, index: number, located: LocatedTarget) {
+  const miss = located.misses[index];
+  if (!miss) return null;
+  const offDeg = Math.abs(miss.offDeg);
+  const isLeftOut = located.outliers.includes(index);
+  const sidewaysM = 2 * accuracyOf(bearing.place);
+  const isOff = offDeg > 2 * bearing.azimuth.errorDeg && miss.offM > sidewaysM;
+  const advice = 'Check its azimuth and its place, or aim again from nearer by.';
+  return {
+    text:
+      miss.offM < 0.5
+        ? 'Passes through the target'
+        : offDeg > 90
+          ? 'Points away from the target'
+          : `Misses the target by ${formatRoughMetres(miss.offM)} (${offDeg.toFixed(1)}°)`,
+    isLeftOut,
+    warning: isLeftOut
+      ? `It contradicts the others, and is left out. ${advice}`
+      : isOff
+        ? `It does not cross where the others do. ${advice}`
+        : undefined,
+  };
 }

@@ -19,6 +19,10 @@ export function isTilted(gravity: Vector, wasTilted: boolean): boolean {
   return tiltDeg > MAX_TILT_DEG - (wasTilted ? TILT_SLACK_DEG : 0);
 }
 
+/** How far the top edge points up. The sign of z undoes the platform's. */
+export const pitchOf = ({ x, y, z }: Vector) =>
+  Math.round(toDeg(Math.atan2(z < 0 ? -y : y, Math.hypot(x, z)))) + 0;
+
 export function expectedFieldUt(place: LatLon | null, when: Date) {
   const strength = place && earthField(place, when).strengthUt;
   return strength

@@ -1,6 +1,7 @@
 import { courseBetween, formatAzimuth, formatMetres, formatWind, type LatLon } from '../geo';
 import { ASSUMED } from './assumptions';
-import type { Fix, Measurement } from './bearing.types';
+import { trueAzimuth } from './azimuth';
+import type { Bearing, Fix } from './bearing.types';
 import { describeTrueAzimuth } from './describe';
 
 /** However poor the fix, farther than this is not "there". */
@@ -9,7 +10,7 @@ const MAX_ARRIVAL_M = 25;
 type Guidance = { figure: string; line: string; azimuthDeg: number | null };
 
 /** The way to `goal`. On arrival it points along `look`, the bearing that was taken from there. */
-export function guidance(fix: Fix, goal: LatLon, look: Measurement | null): Guidance {
+export function guidance(fix: Fix, goal: LatLon, look: Bearing | null): Guidance {
   const { distanceM, azimuthDeg } = courseBetween(fix, goal);
   const figure = formatMetres(Math.round(distanceM));
   const arrivalM = Math.min(MAX_ARRIVAL_M, Math.max(ASSUMED.minPlaceAccuracyM, fix.accuracyM ?? 0));
@@ -22,7 +23,7 @@ export function guidance(fix: Fix, goal: LatLon, look: Measurement | null): Guid
   if (!look) return { figure, azimuthDeg: null, line: 'You are there.' };
   return {
     figure,
-    azimuthDeg: look.azimuthDeg,
-    line: `You are there. Look ${describeTrueAzimuth(look)}, ${formatMetres(look.distanceM)} out.`,
+    azimuthDeg: trueAzimuth(look.azimuth),
+    line: `You are there. Look ${describeTrueAzimuth(look.azimuth)}${look.distance ? `, ${formatMetres(look.distance.metres)} out` : ''}.`,
   };
 }

@@ -1,11 +1,14 @@
 import { LIMITS } from '@/config/limits';
 
-import type { LatLon } from '../geo';
+import { courseBetween, type LatLon } from '../geo';
 import { ASSUMED, pinAccuracyM, type MapScale } from './assumptions';
-import type { Fix, Place, Station } from './bearing.types';
+import type { Fix, Place } from './bearing.types';
+
+/** A fix from before the GPS restarted ages sooner: nothing says that the user stood still since. */
+const SLEPT_FIX_AGE_S = 10;
 
 export const isStale = (fix: Fix, nowMs: number) =>
-  !fix.sinceWake || nowMs - fix.atMs > LIMITS.fixAgeS * 1000;
+  nowMs - fix.atMs > (fix.sinceWake ? LIMITS.fixAgeS : SLEPT_FIX_AGE_S) * 1000;
 
 export const isRough = (accuracyM: number | null) =>
   accuracyM === null || accuracyM > LIMITS.fixAccuracyM;
@@ -37,14 +40,9 @@ export const placeFromPin = (point: LatLon, scale: MapScale) =>
 export const placeFromText = (point: LatLon, precisionM: number) =>
   chosenPlace(point, 'manual', Math.max(ASSUMED.minPlaceAccuracyM, Math.round(precisionM)));
 
-export const observerOf = (station: Station): Place => ({
-  lat: station.observerLat,
-  lon: station.observerLon,
-  source: station.observerSource,
-  accuracyM: station.observerAccuracyM,
-  fixAt: station.observerFixAt,
-  fixStale: station.observerFixStale,
-});
+export const accuracyOf = (place: Pick<Place, 'accuracyM'>) =>
+  place.accuracyM ?? ASSUMED.unknownAccuracyM;
 
-export const accuracyOf = (station: Station) =>
-  station.observerAccuracyM ?? ASSUMED.unknownAccuracyM;
+/** Farther from each other than their accuracies explain. */
+export const areApart = (a: Place | Fix, b: Place | Fix) =>
+  courseBetween(a, b).distanceM > 2 * (accuracyOf(a) + accuracyOf(b));

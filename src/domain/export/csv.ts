@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 
+import { flatten, type FlatBearing } from '../bearing/flat';
 import { roundTo } from '../geo';
 import type { ObservationRecord } from '../observation/observation.types';
-import { recordRadius } from '../observation/record';
 import { wallTimeOf } from '../observation/time';
 import { entryNameOf } from './exportFiles';
 
@@ -13,7 +13,38 @@ const rounded = (decimals: number) => (value: Maybe<number>) =>
 const degrees = rounded(8);
 const metres = rounded(2);
 
-const COLUMNS: Record<string, (record: ObservationRecord) => Maybe<string | number | boolean>> = {
+/** By column name, the cell of a record and one of its bearings. A quick capture has none. */
+type Columns = Record<
+  string,
+  (
+    record: ObservationRecord,
+    bearing?: FlatBearing,
+    index?: number,
+  ) => Maybe<string | number | boolean>
+>;
+
+const READING_COLUMNS: Columns = {
+  observerLat: (_, b) => degrees(b?.observerLat),
+  observerLon: (_, b) => degrees(b?.observerLon),
+  observerE: (_, b) => metres(b?.observerE),
+  observerN: (_, b) => metres(b?.observerN),
+  observerAccuracyM: (_, b) => metres(b?.observerAccuracyM),
+  observerSource: (_, b) => b?.observerSource,
+  azimuthDeg: (_, b) => b?.azimuthDeg,
+  azimuthErrorDeg: (_, b) => b?.azimuthErrorDeg,
+  azimuthSource: (_, b) => b?.azimuthSource,
+  magneticAzimuthDeg: (_, b) => b?.magneticAzimuthDeg,
+  compassAccuracy: (_, b) => b?.compassAccuracy,
+  declinationDeg: (_, b) => b?.declinationDeg,
+  declinationSource: (_, b) => b?.declinationSource,
+  distanceM: (_, b) => b?.distanceM,
+  distanceErrorM: (_, b) => b?.distanceErrorM,
+  distanceSource: (_, b) => b?.distanceSource,
+  slopeDistanceM: (_, b) => b?.slopeDistanceM,
+  slopeAngleDeg: (_, b) => b?.slopeAngleDeg,
+};
+
+const RECORD_COLUMNS: Columns = {
   id: (r) => r.id,
   type: (r) => r.type,
   subject: (r) => r.subject,
@@ -27,46 +58,49 @@ const COLUMNS: Record<string, (record: ObservationRecord) => Maybe<string | numb
   targetLon: (r) => degrees(r.targetLon),
   targetE: (r) => metres(r.targetE),
   targetN: (r) => metres(r.targetN),
-  uncertaintyRadiusM: (r) => rounded(1)(recordRadius(r)),
+  uncertaintyRadiusM: (r) => rounded(1)(r.uncertaintyRadiusM),
   positionSource: (r) => r.positionSource,
   accuracyM: (r) => metres(r.accuracyM),
-  fixAt: (r) => r.fixAt ?? r.bearing?.observerFixAt,
-  fixStale: (r) => r.bearing?.observerFixStale ?? r.fixStale,
-  observerLat: (r) => degrees(r.bearing?.observerLat),
-  observerLon: (r) => degrees(r.bearing?.observerLon),
-  observerE: (r) => metres(r.bearing?.observerE),
-  observerN: (r) => metres(r.bearing?.observerN),
-  observerAccuracyM: (r) => metres(r.bearing?.observerAccuracyM),
-  observerSource: (r) => r.bearing?.observerSource,
-  azimuthDeg: (r) => r.bearing?.azimuthDeg,
-  azimuthErrorDeg: (r) => r.bearing?.azimuthErrorDeg,
-  azimuthSource: (r) => r.bearing?.azimuthSource,
-  magneticAzimuthDeg: (r) => r.bearing?.magneticAzimuthDeg,
-  compassAccuracy: (r) => r.bearing?.compassAccuracy,
-  declinationDeg: (r) => r.bearing?.declinationDeg,
-  declinationSource: (r) => r.bearing?.declinationSource,
-  distanceM: (r) => r.bearing?.distanceM,
-  distanceErrorM: (r) => r.bearing?.distanceErrorM,
-  distanceSource: (r) => r.bearing?.distanceSource,
-  slopeDistanceM: (r) => r.bearing?.slopeDistanceM,
-  slopeAngleDeg: (r) => r.bearing?.slopeAngleDeg,
-  secondLat: (r) => degrees(r.bearing?.secondStation?.observerLat),
-  secondLon: (r) => degrees(r.bearing?.secondStation?.observerLon),
-  secondAzimuthDeg: (r) => r.bearing?.secondStation?.azimuthDeg,
+  fixAt: (r, b) => r.fixAt ?? b?.observerFixAt,
+  fixStale: (r, b) => b?.observerFixStale ?? r.fixStale,
+  ...READING_COLUMNS,
   mediaCount: (r) => r.media.length,
   mediaFiles: (r) => r.media.map(entryNameOf).join(' '),
   createdAt: (r) => r.createdAt,
   updatedAt: (r) => r.updatedAt,
 };
 
+const BEARING_COLUMNS: Columns = {
+  id: (_, b) => b?.id,
+  observationId: (r) => r.id,
+  number: (_, __, index = 0) => index + 1,
+  subject: (r) => r.subject,
+  takenAt: (_, b) => b?.takenAt,
+  observerFixAt: (_, b) => b?.observerFixAt,
+  observerFixStale: (_, b) => b?.observerFixStale,
+  ...READING_COLUMNS,
+};
+
 // The library's default pattern misses a formula that spans lines.
 const lines = (rows: unknown[][]) =>
-  `${Papa.unparse(rows, { escapeFormulae: /^[=+\-@\t\r]/ })}\r\n`;
+  rows.length === 0 ? '' : `${Papa.unparse(rows, { escapeFormulae: /^[=+\-@\t\r]/ })}\r\n`;
 
 /** The byte-order mark makes Excel read UTF-8. */
-export const csvHeader = () => `\ufeff${lines([Object.keys(COLUMNS)])}`;
+const headerOf = (columns: Columns) => `\ufeff${lines([Object.keys(columns)])}`;
 
-export function csvRows(records: ObservationRecord[]): string {
-  const cells = Object.values(COLUMNS);
-  return lines(records.map((record) => cells.map((cell) => cell(record))));
-}
+const rowOf = (columns: Columns, ...subject: Parameters<Columns[string]>) =>
+  Object.values(columns).map((cell) => cell(...subject));
+
+export const csvHeader = () => headerOf(RECORD_COLUMNS);
+
+export const csvRows = (records: ObservationRecord[]) =>
+  lines(records.map((r) => rowOf(RECORD_COLUMNS, r, r.bearings[0] && flatten(r.bearings[0]))));
+
+export const bearingsCsvHeader = () => headerOf(BEARING_COLUMNS);
+
+export const bearingsCsvRows = (records: ObservationRecord[]) =>
+  lines(
+    records.flatMap((r) =>
+      r.bearings.map((bearing, index) => rowOf(BEARING_COLUMNS, r, flatten(bearing), index)),
+    ),
+  );

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 
+import { flatten } from '../bearing/flat';
 import type { MediaItem } from '../media/media.types';
 import type { ObservationRecord } from '../observation/observation.types';
 
@@ -8,6 +9,10 @@ const BYTES_PER_RECORD = 1_600;
 
 export const estimateBytes = (recordCount: number, mediaBytes: number) =>
   recordCount * BYTES_PER_RECORD + mediaBytes;
+
+export const EXPORT_VERSION = 2;
+
+export const manifestJson = () => JSON.stringify({ version: EXPORT_VERSION });
 
 export const archiveName = (now: Date) => `observations-${format(now, 'yyyyMMdd-HHmm')}.zip`;
 
@@ -26,5 +31,7 @@ export function recordJson(
     fileName: fileNameOf(item),
     missing: missing.has(item.id),
   }));
-  return JSON.stringify({ ...record, media });
+  const { bearings, ...observation } = record;
+  const [bearing = null, ...moreBearings] = bearings.map(flatten);
+  return JSON.stringify({ ...observation, bearing, moreBearings, media });
 }

@@ -1,11 +1,10 @@
 import { LIMITS } from '@/config/limits';
 
-import type { Measurement, Station } from '../bearing/bearing.types';
-import { observerOf } from '../bearing/place';
-import { targetOf } from '../bearing/resolve';
-import { projectTarget, type LatLon } from '../geo';
+import { trueAzimuth } from '../bearing/azimuth';
+import type { Bearing } from '../bearing/bearing.types';
+import { courseBetween, projectTarget, type LatLon, type LocatedTarget } from '../geo';
 import type { ObservationRecord } from '../observation/observation.types';
-import { positionOf } from '../observation/record';
+import { locatedOf, positionOf } from '../observation/record';
 import type { MapLine, MapMarker, MapShapes } from './map.types';
 
 export const markerAt = (kind: MapMarker['kind'], at: LatLon, name: string): MapMarker => ({
@@ -16,66 +15,45 @@ export const markerAt = (kind: MapMarker['kind'], at: LatLon, name: string): Map
 });
 
 /** With points along the way, because a great circle curves on the map. */
-function lineFrom(station: Station, lengthM: number, kind: MapLine['kind'], id: string): MapLine {
-  const shares = [0, 0.002, 0.01, 0.05, 0.2, 0.4, 0.6, 0.8, 1];
+function lineOf(bearing: Bearing, lengthM: number, kind: MapLine['kind']): MapLine {
+  const fractions = [0, 0.002, 0.01, 0.05, 0.2, 0.4, 0.6, 0.8, 1];
+  const azimuthDeg = trueAzimuth(bearing.azimuth);
   return {
-    id,
+    id: `${kind} ${bearing.id}`,
     kind,
-    points: shares.map((share) =>
-      projectTarget(observerOf(station), station.azimuthDeg, share * lengthM),
-    ),
+    points: fractions.map((part) => projectTarget(bearing.place, azimuthDeg, part * lengthM)),
   };
 }
 
-/** The ring sector that the ± of azimuth and distance span. */
-function wedgeOf(bearing: Measurement): LatLon[] {
-  const arc = (distanceM: number) =>
-    Array.from({ length: 17 }, (_, index) =>
-      projectTarget(
-        observerOf(bearing),
-        bearing.azimuthDeg + (index / 8 - 1) * bearing.azimuthErrorDeg,
-        distanceM,
-      ),
-    );
-  const errorM = Math.min(bearing.distanceErrorM, LIMITS.maxDistanceM);
-  return [
-    ...arc(bearing.distanceM + errorM),
-    ...arc(Math.max(0, bearing.distanceM - errorM)).reverse(),
-  ];
-}
-
 export const TARGET_NAME = 'Target';
-const STATION_NAMES = ['Observer', 'Second station'];
 
-/** Stations with their open-ended rays. */
-export const rayShapes = (stations: Station[]): Required<MapShapes> => ({
-  markers: stations.map((station, index) =>
-    markerAt('observer', observerOf(station), STATION_NAMES[index] ?? ''),
-  ),
-  lines: stations.map((station, index) =>
-    lineFrom(station, LIMITS.maxDistanceM, 'ray', `ray ${index}`),
-  ),
-  areas: [],
-});
+export const observerName = (index: number, count: number) =>
+  count === 1 ? 'Observer' : `Observer ${index + 1}`;
 
-export function bearingShapes(bearing: Measurement): Required<MapShapes> {
-  const { markers, lines } = rayShapes(
-    bearing.secondStation ? [bearing, bearing.secondStation] : [bearing],
+/** Every observer and ray and, once they give a target, the lines to it and its likely area. */
+export function bearingShapes(bearings: Bearing[], located?: LocatedTarget): Required<MapShapes> {
+  const isLeftOut = (index: number) => located?.outliers.includes(index);
+  const observers = bearings.map(({ place }, index) =>
+    markerAt('observer', place, observerName(index, bearings.length)),
   );
-  const showsRays = bearing.distanceSource === 'cross' || bearing.distanceSource === 'map';
+  const rays = bearings.map((bearing, index) =>
+    lineOf(bearing, LIMITS.maxDistanceM, isLeftOut(index) ? 'leftOut' : 'ray'),
+  );
+  if (!located) return { markers: observers, lines: rays, areas: [] };
+
+  const measures = bearings
+    .filter((_, index) => !isLeftOut(index))
+    .map((used) => lineOf(used, courseBetween(used.place, located.target).distanceM, 'measure'));
   return {
-    markers: [...markers, markerAt('target', targetOf(bearing), TARGET_NAME)],
-    lines: [
-      ...(showsRays ? lines : []),
-      lineFrom(bearing, bearing.distanceM, 'measure', 'measure'),
-    ],
-    areas: [{ id: 'wedge', points: wedgeOf(bearing) }],
+    markers: [...observers, markerAt('target', located.target, TARGET_NAME)],
+    lines: [...rays, ...measures],
+    areas: located.area.length > 0 ? [{ id: 'area', points: located.area }] : [],
   };
 }
 
 export const recordMapShapes = (record: ObservationRecord): MapShapes =>
-  record.bearing
-    ? bearingShapes(record.bearing)
+  record.type === 'bearing'
+    ? bearingShapes(record.bearings, locatedOf(record))
     : { markers: [markerAt('target', positionOf(record), 'Position')] };
 
 /** What a view of these shapes must hold; rays run on beyond it. */

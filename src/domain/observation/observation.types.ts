@@ -18,6 +18,9 @@ export type Observation = {
   targetLon: number;
   targetE: number | null;
   targetN: number | null;
+  /** The target is very likely within this. Null where it is unknown. */
+  uncertaintyRadiusM: number | null;
+  /** The first of its bearings. */
   bearingId: string | null;
   /** These four describe a quick capture's position. */
   positionSource: PositionSource | null;
@@ -26,7 +29,7 @@ export type Observation = {
   fixStale: boolean;
 };
 
-export type ObservationRecord = Observation & { bearing: Bearing | null; media: MediaItem[] };
+export type ObservationRecord = Observation & { bearings: Bearing[]; media: MediaItem[] };
 
 /** What a list row and a map marker need. */
 export type RecordGlance = Pick<

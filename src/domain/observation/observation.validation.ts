@@ -40,13 +40,16 @@ const fields = z.object({
 export const observationSchema = (stamp: string) =>
   fields.transform(({ date, time, ...rest }, context) => {
     const observedAt = withWallTime(stamp, { date, time });
-    if (Date.parse(observedAt) > Date.now() + LIMITS.futureMinutes * 60_000) {
-      context.addIssue({
-        code: 'custom',
-        path: ['date'],
-        message: `The date and time cannot be more than ${LIMITS.futureMinutes} minutes in the future.`,
-      });
-    }
+    const refuse = (message: string) => {
+      context.addIssue({ code: 'custom', path: ['date'], message });
+      return z.NEVER;
+    };
+    if (!observedAt) return refuse(`There was no ${time} on that day: the clocks went forward.`);
+    // An untouched time is in the future only because the clock was set back.
+    if (observedAt !== stamp && Date.parse(observedAt) > Date.now() + LIMITS.futureMinutes * 60_000)
+      return refuse(
+        `The date and time cannot be more than ${LIMITS.futureMinutes} minutes in the future.`,
+      );
     return { ...rest, observedAt };
   });
 

@@ -1,6 +1,6 @@
 import type { Place } from '../bearing/bearing.types';
-import { describeTrueAzimuth, radiusOf } from '../bearing/describe';
-import { observerOf } from '../bearing/place';
+import { describeTrueAzimuth } from '../bearing/describe';
+import { locate } from '../bearing/locate';
 import {
   formatGeoUri,
   formatLv95,
@@ -9,8 +9,9 @@ import {
   formatWgs84,
   groupDigits,
   type LatLon,
+  type LocatedTarget,
 } from '../geo';
-import type { Observation, ObservationRecord, RecordGlance } from './observation.types';
+import type { Observation, ObservationRecord } from './observation.types';
 import { formatStampWithZone } from './time';
 
 export const TYPE_NAMES = { bearing: 'Bearing', quick: 'Quick' } as const;
@@ -18,13 +19,6 @@ export const TYPE_NAMES = { bearing: 'Bearing', quick: 'Quick' } as const;
 export const positionOf = (record: Pick<Observation, 'targetLat' | 'targetLon'>): LatLon => ({
   lat: record.targetLat,
   lon: record.targetLon,
-});
-
-export const glanceOf = (record: ObservationRecord): RecordGlance => ({
-  ...record,
-  mediaCount: record.media.length,
-  observerLat: record.bearing?.observerLat ?? null,
-  observerLon: record.bearing?.observerLon ?? null,
 });
 
 export const quickPlaceOf = (record: Observation): Place => ({
@@ -36,25 +30,33 @@ export const quickPlaceOf = (record: Observation): Place => ({
 });
 
 /** Null where it is unknown: an old fix says nothing about where the user had got to. */
-export function recordRadius(record: ObservationRecord): number | null {
-  if (record.bearing) return radiusOf(record.bearing);
-  return record.accuracyM === null || record.fixStale ? null : 2 * record.accuracyM;
+export const quickRadius = ({ accuracyM, fixStale }: Pick<Place, 'accuracyM' | 'fixStale'>) =>
+  accuracyM === null || fixStale ? null : 2 * accuracyM;
+
+/** The stored target and radius, with what the fit says of each bearing. */
+export function locatedOf(record: ObservationRecord): LocatedTarget {
+  const fit = locate(record.bearings);
+  return {
+    ...('error' in fit ? { area: [], misses: [], outliers: [] } : fit),
+    target: positionOf(record),
+    radiusM: record.uncertaintyRadiusM ?? 0,
+  };
 }
 
 /** Plain text from which anyone can redo the computation. */
 export function shareText(record: ObservationRecord): string {
-  const { bearing } = record;
+  const [bearing] = record.bearings;
   const position = positionOf(record);
-  const radiusM = recordRadius(record);
+  const radiusM = record.uncertaintyRadiusM;
   const name = bearing ? 'Target' : 'Position';
   return [
     record.count > 1 ? `${record.subject} × ${record.count}` : record.subject,
     formatStampWithZone(record.observedAt),
-    ...(bearing
+    ...(bearing?.distance
       ? [
-          `Observer: ${formatWgs84(observerOf(bearing))}`,
-          `Azimuth: ${describeTrueAzimuth(bearing)}`,
-          `Distance: ${formatMetres(bearing.distanceM)}`,
+          `Observer: ${formatWgs84(bearing.place)}`,
+          `Azimuth: ${describeTrueAzimuth(bearing.azimuth)}`,
+          `Distance: ${formatMetres(bearing.distance.metres)}`,
         ]
       : []),
     `${name} WGS84: ${formatWgs84(position)}`,

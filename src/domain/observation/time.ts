@@ -1,3 +1,4 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
@@ -18,17 +19,32 @@ export const isSameWallTime = (a: WallTime, b: WallTime) => a.date === b.date &&
 const offsetOf = (stamp: string) => stamp.slice(19);
 export const isFromThisZone = (stamp: string) => stampOf(parseISO(stamp)) === stamp;
 
+/** The instant `ms` with the UTC offset of `stamp`. */
+export function stampInZoneOf(stamp: string, ms: number): string {
+  const offsetMs = Date.parse(`${stamp.slice(0, 19)}Z`) - Date.parse(stamp);
+  return new Date(ms + offsetMs).toISOString().slice(0, 19) + offsetOf(stamp);
+}
+
 /**
  * Moves a stamp to another wall time. One made in another zone keeps its offset; one made here
- * follows daylight saving.
+ * follows daylight saving. Of an hour that the clocks repeat it takes the nearer, and for one that
+ * they skip it gives null.
  */
-export function withWallTime(stamp: string, wall: WallTime): string {
+export function withWallTime(stamp: string, wall: WallTime): string | null {
   if (isSameWallTime(wall, wallTimeOf(stamp))) return stamp;
   const local = `${wall.date}T${wall.time}:00`;
-  return local + offsetOf(isFromThisZone(stamp) ? stampOf(parseISO(local)) : stamp);
+  if (!isFromThisZone(stamp)) return local + offsetOf(stamp);
+  const gapMs = (other: string) => Math.abs(Date.parse(other) - Date.parse(stamp));
+  const [nearest] = [0, 30, 60, 120]
+    .map((minutes) => stampOf(addMinutes(parseISO(local), minutes)))
+    .filter((candidate) => candidate.startsWith(local))
+    .sort((a, b) => gapMs(a) - gapMs(b));
+  return nearest ?? null;
 }
 
 const formatDay = (date: string) => format(parseISO(date), 'd MMM yyyy');
+
+export const formatTime = (stamp: string) => wallTimeOf(stamp).time;
 
 export function formatStamp(stamp: string): string {
   const { date, time } = wallTimeOf(stamp);

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import type { CompassAccuracy } from '@/domain/bearing/bearing.types';
-import { isTilted, magnitude, type Vector } from '@/domain/bearing/disturbance';
+import { isTilted, magnitude, pitchOf, type Vector } from '@/domain/bearing/disturbance';
 import {
   addSample,
   FILTER_WINDOW_MS,
@@ -26,6 +26,7 @@ export type CompassState = {
   /** No first reading has come: there may be no compass. */
   isSilent: boolean;
   isTilted: boolean;
+  pitchDeg: number | null;
   fieldUt: number | null;
 };
 
@@ -35,6 +36,7 @@ export const compassState = createStore<CompassState>(() => ({
   accuracy: 'unknown',
   isSilent: false,
   isTilted: false,
+  pitchDeg: null,
   fieldUt: null,
 }));
 
@@ -58,7 +60,10 @@ function onHeading({ magneticDeg, declinationDeg, accuracy }: Heading, knowsPlac
 }
 
 function onGravity(gravity: Vector) {
-  compassState.setState((state) => ({ isTilted: isTilted(gravity, state.isTilted) }));
+  compassState.setState((state) => ({
+    isTilted: isTilted(gravity, state.isTilted),
+    pitchDeg: pitchOf(gravity),
+  }));
 }
 
 export const compass = sharedWatch({

@@ -40,3 +40,19 @@ export const gps = sharedWatch({
   },
   onIdle: markOutdated,
 });
+
+/** Runs the GPS until it has a fresh fix, or for `waitMs`. Resolves to whether it has one. */
+export function awaitFreshFix(waitMs: number): Promise<boolean> {
+  if (gpsState.getState().fix?.sinceWake) return Promise.resolve(true);
+  return new Promise((resolve) => {
+    const release = gps.retain();
+    const timer = setTimeout(() => end(false), waitMs);
+    const unsubscribe = gpsState.subscribe(({ fix }) => fix?.sinceWake && end(true));
+    function end(hasFix: boolean) {
+      clearTimeout(timer);
+      unsubscribe();
+      release();
+      resolve(hasFix);
+    }
+  });
+}

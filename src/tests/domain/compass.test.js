@@ -1,4 +1,5 @@
-import { earthField, liveDeclination, shownAzimuth } from '@/domain/bearing/declination';
+import { dialAzimuth } from '@/domain/bearing/azimuth';
+import { declinationFor, earthField } from '@/domain/bearing/declination';
 import { describeDeclination } from '@/domain/bearing/describe';
 import { addSample, filteredHeading } from '@/domain/bearing/headingFilter';
 import { wrap180, wrap360 } from '@/domain/geo';
@@ -69,7 +70,7 @@ test.each([
 test('past its last year the model still answers, and says that it is out of date', () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   const later = new Date('2031-03-01');
-  const declination = liveDeclination({ declinationMode: 'auto' }, null, BERN, later);
+  const declination = declinationFor({ declinationMode: 'auto' }, null, BERN, later);
   expect(declination.deg).toBeGreaterThan(3.4);
   expect(describeDeclination(declination, later)).toMatch(/out of date/);
   expect(describeDeclination(declination, NOW)).not.toMatch(/out of date/);
@@ -77,9 +78,9 @@ test('past its last year the model still answers, and says that it is out of dat
 
 test('the manual value wins, then the device’s, then the model’s; with none the azimuth stays magnetic', () => {
   const shown = (declinationMode, deviceDeg, place) =>
-    shownAzimuth(
+    dialAzimuth(
       358,
-      liveDeclination({ declinationMode, manualDeclinationDeg: -5 }, deviceDeg, place, NOW),
+      declinationFor({ declinationMode, manualDeclinationDeg: -5 }, deviceDeg, place, NOW),
     );
   expect([
     shown('manual', 1, BERN),

@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 import Papa from 'papaparse';
 
-import { withPlace } from '@/domain/bearing/inputs';
-import { draftOfRecord, recordOfDraft } from '@/domain/draft/draft';
+import { flatten, unflatten } from '@/domain/bearing/flat';
+import { draftOfRecord } from '@/domain/draft/draft';
+import { recordOfDraft } from '@/domain/draft/toRecord';
 import { csvHeader, csvRows } from '@/domain/export/csv';
 import { courseBetween, parsePosition } from '@/domain/geo';
 import { observationSchema } from '@/domain/observation/observation.validation';
@@ -11,7 +12,7 @@ import { searchKey, subjectKey } from '@/domain/observation/subject';
 import { withWallTime } from '@/domain/observation/time';
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings.types';
 
-import { aDraft, aRecord, BERN, NOW, someValues } from '../support/factories';
+import { after, aRecord, BERN, NOW, someValues, typedPlace, WORLD } from '../support/factories';
 import { anyPoint, holds, spread } from '../support/random';
 
 beforeAll(() => jest.useFakeTimers({ now: NOW.getTime() }));
@@ -24,30 +25,33 @@ const anyBearing = fc.record({
   at: anyPoint.map(({ lat, lon }) => ({ lat: lat * 0.9, lon })),
   azimuth: typed(0, 359),
   distance: typed(20, 49_000),
-  first: fc.record({
-    north: fc.constantFrom('true', 'magnetic'),
-    compass: fc.constantFrom(null, 'high', 'low'),
-  }),
+  north: fc.constantFrom('true', 'magnetic'),
+  compass: fc.constantFrom(null, 'high', 'low'),
   range: fc.record({
-    source: fc.constantFrom('estimate', 'measured', 'map'),
+    source: fc.constantFrom('estimate', 'measured'),
     isLineOfSight: fc.boolean(),
     angleText: typed(-80, 80),
   }),
 });
-const CROSS = {
-  azimuth: '0',
-  second: { at: { lat: 46.948, lon: 7.4524 }, azimuth: '315' },
-  range: { source: 'cross' },
-};
+const EAST = { at: { lat: 46.948, lon: 7.4524 }, azimuth: '315' };
+const CROSS = { azimuth: '0', distance: '', more: [EAST] };
+const flatOf = (record) => flatten(record.bearings[0]);
 
 describe('a bearing', () => {
-  test('opened and saved under other settings, changes no number', () => {
+  test('opened, stepped through and saved under other settings, changes nothing', () => {
     const settings = { ...DEFAULT_SETTINGS, declinationMode: 'manual', manualDeclinationDeg: 12 };
+    const steps = [{ type: 'revise', step: 'observer' }, ...Array(3).fill({ type: 'next' })];
     holds(fc.oneof(anyBearing, fc.constant(CROSS)), (input) => {
       const record = aRecord({}, input);
-      expect(recordOfDraft(draftOfRecord(record, aDraft()), someValues(), settings, NOW)).toEqual(
-        record,
-      );
+      const draft = after(draftOfRecord(record), steps, { ...WORLD, settings });
+      expect(recordOfDraft(draft, someValues(), record, new Date(2030, 1))).toBe(record);
+    });
+  });
+
+  test('is the same after being flattened for a row or the export', () => {
+    holds(fc.oneof(anyBearing, fc.constant(CROSS)), (input) => {
+      const { bearings } = aRecord({}, input);
+      expect(bearings.map(flatten).map(unflatten)).toEqual(bearings);
     });
   });
 
@@ -62,38 +66,36 @@ describe('a bearing', () => {
   });
 
   test('with a magnetic azimuth keeps both values, and follows a corrected place', () => {
-    const record = aRecord({}, { azimuth: '358.25', first: { north: 'magnetic' } });
-    expect(record.bearing).toMatchObject({
+    const record = aRecord({}, { azimuth: '358.25', north: 'magnetic' });
+    expect(flatOf(record)).toMatchObject({
       magneticAzimuthDeg: 358.25,
       azimuthDeg: 1.7,
       declinationSource: 'model',
     });
-    const draft = draftOfRecord(record, aDraft());
-    draft.first = withPlace(draft.first, { ...draft.first.place, lat: 44.3, lon: -69.8 }, 'off');
-    expect(
-      recordOfDraft(draft, someValues(), DEFAULT_SETTINGS, NOW).bearing.declinationDeg,
-    ).toBeLessThan(-14);
+    const draft = after(draftOfRecord(record), [typedPlace({ lat: 44.3, lon: -69.8 })]);
+    const moved = recordOfDraft(draft, someValues(), record, NOW);
+    expect(flatOf(moved).declinationDeg).toBeLessThan(-14);
   });
 
   test.each([
-    [{ distance: '400' }, { distanceM: 400, distanceErrorM: 100, azimuthErrorDeg: 2 }],
+    [{ distance: '400' }, { distanceM: 400, distanceErrorM: 100, azimuthErrorDeg: 5 }],
     [{ distance: '40', range: { source: 'measured' } }, { distanceErrorM: 1 }],
     [
       { distance: '400', range: { source: 'measured', isLineOfSight: true, angleText: '30' } },
       { distanceM: 346.4, slopeDistanceM: 400, slopeAngleDeg: 30 },
     ],
-    [{ first: { compass: 'medium' } }, { azimuthErrorDeg: 20, azimuthSource: 'compass' }],
-    [CROSS, { distanceM: 379.5, distanceSource: 'cross', secondStation: { azimuthDeg: 315 } }],
+    [{ compass: 'medium' }, { azimuthErrorDeg: 20, azimuthSource: 'compass' }],
+    [CROSS, { distanceM: 379.5, distanceSource: 'cross' }],
   ])('from %j', (input, bearing) => {
-    expect(aRecord({}, input).bearing).toMatchObject(bearing);
+    expect(flatOf(aRecord({}, input))).toMatchObject(bearing);
   });
 
   test.each([
-    [{ ...CROSS.second, azimuth: '45' }, /do not meet ahead/],
-    [{ ...CROSS.second, azimuth: '352' }, /only [78]°/],
-    [{ at: BERN, azimuth: '20' }, /same place/],
-  ])('crossed from %j is refused with advice', (second, advice) => {
-    expect(aRecord({}, { ...CROSS, second }).error).toMatch(advice);
+    [{ ...EAST, azimuth: '45' }, /behind|ahead/],
+    [{ ...EAST, azimuth: '354' }, /too flatly/],
+    [{ at: BERN, azimuth: '20' }, /same (place|spot)/],
+  ])('crossed from %j alone gives no record', (other, cause) => {
+    expect(aRecord({}, { ...CROSS, more: [other] }).error).toMatch(cause);
   });
 });
 
@@ -150,6 +152,15 @@ test('an edited time keeps a trip’s offset, and follows daylight saving at hom
   );
 });
 
+test.each([
+  ['2026-10-25T02:40:00+01:00', '2026-10-25', '02:35', '2026-10-25T02:35:00+01:00'],
+  ['2026-10-25T02:40:00+02:00', '2026-10-25', '02:35', '2026-10-25T02:35:00+02:00'],
+  ['2026-10-25T03:10:00+01:00', '2026-10-25', '02:55', '2026-10-25T02:55:00+01:00'],
+  ['2026-03-29T01:30:00+01:00', '2026-03-29', '02:30', null],
+])('around a clock change, %s edited to %s %s is %s', (stamp, date, time, edited) => {
+  expect(withWallTime(stamp, { date, time })).toBe(edited);
+});
+
 test('subjects fold case and spacing beyond ASCII, and search folds accents too', () => {
   expect(subjectKey(' MÄUSE  bussard ')).toBe(subjectKey('ma\u0308use bussard'));
   expect(subjectKey('WEISSSTORCH')).toBe(subjectKey('Weißstorch'));
@@ -178,7 +189,7 @@ test('CSV keeps text as text and numbers as numbers', () => {
       targetE: '2601670.38',
       observerLat: '46.948',
       distanceM: '1000',
-      uncertaintyRadiusM: '252.7',
+      uncertaintyRadiusM: '265',
     },
   ]);
 });

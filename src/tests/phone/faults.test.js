@@ -4,6 +4,7 @@ import path from 'node:path';
 import { strFromU8 } from 'fflate';
 import Papa from 'papaparse';
 
+import { flatten } from '@/domain/bearing/flat';
 import { NO_FILTER } from '@/domain/observation/observation.types';
 
 import { sharedArchives } from '../support/archives';
@@ -18,17 +19,23 @@ const runExport = async (app, controller = new AbortController(), onProgress = (
   app.exportRecords(await app.readIds(NO_FILTER), { signal: controller.signal, onProgress });
 const exportedFiles = () => filesOn().filter((name) => name.startsWith('cache/exports'));
 
-async function addMedia(app) {
+async function addMedia(app, draftId) {
   phone.nextPick = [photo(), video(5)];
-  await app.addFromGallery();
+  await app.addFromGallery(draftId);
+}
+
+function begin(app) {
+  const draft = aDraft();
+  app.putDraft(draft);
+  return draft.id;
 }
 
 async function withTwoRecords() {
   const app = await launchJobs();
   for (const subject of ['Dipper', 'Wren']) {
-    app.setDraft(aDraft());
-    await addMedia(app);
-    await app.saveDraft(someValues({ subject }));
+    const id = begin(app);
+    await addMedia(app, id);
+    await app.saveDraft(id, someValues({ subject }));
   }
   await app.idle();
   return app;
@@ -36,27 +43,27 @@ async function withTwoRecords() {
 
 /** What must be either as before or as after. */
 const outline = (records) =>
-  records.map(({ subject, bearing, media }) => [
+  records.map(({ subject, bearings, media }) => [
     subject,
-    bearing.azimuthDeg,
+    bearings.map((bearing) => bearing.azimuth.deg),
     media.map((item) => item.kind),
   ]);
 
 const JOBS = {
   async save(app) {
-    app.setDraft(aDraft());
-    await addMedia(app);
+    const id = begin(app);
+    await addMedia(app, id);
     // Media that could not be added is reported, and the user then decides.
     if (app.useDraftStore.getState().mediaFaults.length === 0)
-      await app.saveDraft(someValues({ subject: 'Kite' }));
+      await app.saveDraft(id, someValues({ subject: 'Kite' }));
   },
   async edit(app, [record]) {
-    app.startEdit(record);
-    app.removeMedia(record.media[0].id);
-    app.typeAzimuth('first', '10');
-    await addMedia(app);
+    const id = app.startEdit(record);
+    app.removeMedia(id, record.media[0].id);
+    app.dispatch(id, { type: 'typeAzimuth', text: '10' });
+    await addMedia(app, id);
     if (app.useDraftStore.getState().mediaFaults.length === 0)
-      await app.saveDraft(someValues({ subject: 'Kite' }));
+      await app.saveDraft(id, someValues({ subject: 'Kite' }));
   },
   delete: (app, [record]) => app.deleteRecord(record),
   'delete all': (app) => app.deleteAllData(),
@@ -97,7 +104,7 @@ describe.each(Object.keys(JOBS))('%s', (name) => {
         const { length } = phone.operations;
 
         const relaunched = await launchJobs();
-        await relaunched.discardDraft();
+        for (const { id } of relaunched.allDrafts()) await relaunched.discardDraft(id);
         await relaunched.idle();
         return { operations: length, records: await allRecords(relaunched) };
       }
@@ -173,12 +180,14 @@ describe('an export', () => {
     const [first, second] = sharedArchives();
     expect([Object.keys(first).length, Object.keys(second).length]).toEqual([6, 4]);
     const json = strFromU8(second['observations.json']);
-    const [record] = await allRecords(app);
+    const [{ bearings, ...record }] = await allRecords(app);
     const media = record.media.map((item) => {
       const fileName = path.basename(item.fileUri);
       return { ...item, fileName, fileUri: `media/${record.id}/${fileName}`, missing: false };
     });
-    expect(JSON.parse(json)).toEqual([{ ...record, media }]);
+    expect(JSON.parse(json)).toEqual([
+      { ...record, bearing: flatten(bearings[0]), moreBearings: [], media },
+    ]);
     expect(json).not.toMatch(/file:|documents/);
   });
 });

@@ -170,7 +170,7 @@ describe('Google’s map', () => {
     const user = await openMap();
     await user.tap('Capture');
     await user.toBearingStep(undefined, '0');
-    await user.tap('Estimate', 'On the map');
+    await user.tap('Method: Estimate', 'On the map');
     for (const latitude of [46.95, 46.956]) {
       const coordinate = { latitude, longitude: BERN.lon };
       await user.does(() => user.google().onPress({ nativeEvent: { coordinate } }));

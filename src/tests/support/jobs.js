@@ -1,16 +1,16 @@
 import { restartProcess } from './process';
 
-/** The app without its screens. */
-export async function launchJobs() {
+/** The app without its screens. A `fault` is in place before it launches. */
+export async function launchJobs(fault = null) {
   restartProcess();
+  globalThis.phone.fault = fault;
   const app = Object.assign(
     {},
     ...[
       'launch',
       'startDraft',
       'endDraft',
-      'editStation',
-      'editRange',
+      'dispatch',
       'media',
       'deletion',
       'exportRecords',

@@ -36,7 +36,7 @@ const METRES = /^(m|met(er|re)[sn]?|mètres?|metr[io]|mt)?\.?$/;
 const KILOMETRES = /^(km|kilom(et(er|re)|ètre)[sn]?|(ch|k)ilometr[io])\.?$/;
 const OTHER_LENGTHS = /^(ft|feet|foot|yds?|yards?|mi|miles?|nmi?|[cm]m|in)\.?$/;
 
-export function parseDistance(typed: string): Parsed<number> {
+export function parseDistance(typed: string, leastM: number = LIMITS.minDistanceM): Parsed<number> {
   const parts = split(typed);
   if ('error' in parts) return parts;
   if (OTHER_LENGTHS.test(parts.unit) || /^\d+'$/.test(typed.trim())) {
@@ -52,8 +52,7 @@ export function parseDistance(typed: string): Parsed<number> {
   // 187.441 can only be decimals, but 60,000 and 100,000 are likelier to be too far than near.
   const isDecimal = second !== undefined && (inKilometres || (first > 100_000 && first % 1000 > 0));
   const value = isDecimal ? second : first;
-  if (value < LIMITS.minDistanceM)
-    return { error: `The distance is under ${formatMetres(LIMITS.minDistanceM)}.` };
+  if (value < leastM) return { error: `The distance is under ${formatMetres(leastM)}.` };
   if (value > LIMITS.maxDistanceM)
     return { error: `The distance is over ${formatMetres(LIMITS.maxDistanceM)}.` };
   return second === undefined || isDecimal ? { value } : { value, alternative: second };

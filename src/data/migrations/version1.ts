@@ -1,6 +1,7 @@
-/** Entry n takes the database from version n to n + 1. A released entry never changes. */
-export const MIGRATIONS = [
-  `CREATE TABLE bearings (
+import type { Migration } from './migration.types';
+
+export const version1: Migration = {
+  schema: `CREATE TABLE bearings (
      id TEXT PRIMARY KEY NOT NULL,
      observerLat REAL NOT NULL, observerLon REAL NOT NULL, observerE REAL, observerN REAL,
      observerAccuracyM REAL, observerSource TEXT NOT NULL,
@@ -45,8 +46,4 @@ export const MIGRATIONS = [
    );
    CREATE TABLE draft (id INTEGER PRIMARY KEY CHECK (id = 1), json TEXT NOT NULL);
    CREATE TABLE pendingDeletions (fileUri TEXT PRIMARY KEY NOT NULL, lastError TEXT);`,
-
-  `ALTER TABLE settings ADD azimuthErrorDeg REAL NOT NULL DEFAULT 5;
-   ALTER TABLE settings ADD mapLayer TEXT NOT NULL DEFAULT 'terrain';
-   ALTER TABLE settings ADD lastExportAt TEXT;`,
-];
+};

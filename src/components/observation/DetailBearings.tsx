@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+
+import { Button, Cluster } from '@/components/ui';
+import { LIMITS } from '@/config/limits';
+import type { LocatedTarget } from '@/domain/geo';
+import { dispatch } from '@/jobs/dispatch';
+import { resumeAt, resumeWithBearing, startBearingFrom, startEdit } from '@/jobs/startDraft';
+
+import { BearingActions, BearingCard } from '../bearing/BearingCard';
+import { openDraft } from '../shell/navigation';
+import type { RecordProps } from './WithRecord';
+
+export function MoreBearings({ record }: RecordProps) {
+  const latest = record.bearings.at(-1);
+  return (
+    latest && (
+      <Cluster>
+        {record.bearings.length < LIMITS.bearings && (
+          <Button
+            icon="git-merge-outline"
+            label="Add a bearing"
+            onPress={() => openDraft(() => resumeWithBearing(startEdit(record)))}
+          />
+        )}
+        <Button
+          icon="add"
+          label="Another from here"
+          // In place of this page, or a morning in a hide would take as many steps back.
+          onPress={() => openDraft(() => startBearingFrom(latest.place), router.replace)}
+        />
+      </Cluster>
+    )
+  );
+}
+
+export function BearingCards({ record, located }: RecordProps & { located: LocatedTarget }) {
+  const count = record.bearings.length;
+
+  /** The user sees the target that is left, and saves it or not. */
+  function startWithout(entryId: string) {
+    dispatch(startEdit(record), { type: 'removeBearing', entryId });
+    return resumeAt(record.id, 'result');
+  }
+
+  return record.bearings.map((bearing, index) => (
+    <BearingCard bearing={bearing} count={count} index={index} key={bearing.id} located={located}>
+      {count > 1 && (
+        <BearingActions
+          number={index + 1}
+          onCorrect={() => openDraft(() => resumeAt(startEdit(record), 'bearing', bearing.id))}
+          onRemove={() => openDraft(() => startWithout(bearing.id))}
+        />
+      )}
+    </BearingCard>
+  ));
+}

@@ -1,0 +1,78 @@
+import {
+  clamp,
+  courseBetween,
+  formatAzimuth,
+  formatRoughMetres,
+  formatWind,
+  locateTarget,
+  projectTarget,
+  toRad,
+  uncertaintyParts,
+  type LocatedTarget,
+} from '../geo';
+import { trueAzimuth } from './azimuth';
+import type { Bearing } from './bearing.types';
+import { locate, ownDistance, rayOf } from './locate';
+import { accuracyOf } from './place';
+
+/** Stands in, and is named, where nothing says how far the target is. */
+const EXAMPLE_DISTANCE_M = 300;
+/** A walk is worth it if it takes the radius below this fraction of what it was. */
+const WORTHWHILE_FRACTION = 0.85;
+
+/** The walk to the side that gives `bearing` a good crossing, tried out on the fit. */
+function planWalk(bearing: Bearing) {
+  const { place, azimuth } = bearing;
+  const distanceM = ownDistance(bearing)?.metres ?? EXAMPLE_DISTANCE_M;
+  const crossingDeg = clamp(2 * Math.SQRT2 * azimuth.errorDeg, 30, 75);
+  const walkM = Math.max(distanceM * Math.tan(toRad(crossingDeg)), 6 * accuracyOf(place));
+
+  const ray = rayOf(bearing);
+  const observer = projectTarget(place, ray.azimuthDeg + 90, walkM);
+  const { azimuthDeg } = courseBetween(observer, projectTarget(place, ray.azimuthDeg, distanceM));
+  const { observerAccuracyM, azimuthErrorDeg } = ray;
+  const after = locateTarget([ray, { observer, observerAccuracyM, azimuthDeg, azimuthErrorDeg }]);
+  const before = locate([bearing]);
+  const toBeatM = 'error' in before ? distanceM : before.radiusM * WORTHWHILE_FRACTION;
+  return { walkM, isWorthIt: 'radiusM' in after && after.radiusM < toBeatM };
+}
+
+/** Where to take a bearing that crosses this one. */
+export function walkAdvice(bearing: Bearing): { text: string; isWorthIt: boolean } {
+  const { walkM, isWorthIt } = planWalk(bearing);
+  const side = (turnDeg: number) => {
+    const deg = trueAzimuth(bearing.azimuth) + turnDeg;
+    return `${formatWind(deg)} (${formatAzimuth(deg)})`;
+  };
+  const walk = ownDistance(bearing)
+    ? 'Walk'
+    : `For a target ${formatRoughMetres(EXAMPLE_DISTANCE_M)} away, walk`;
+  const way = `${walk} about ${formatRoughMetres(walkM)} ${side(-90)} or ${side(90)} of bearing 1, and aim at the same spot.`;
+  const doubt = `Bearings of ± ${bearing.azimuth.errorDeg}° are too rough to gain much from one walk. Get closer instead, or take several from all around.`;
+  return { text: isWorthIt ? way : `${doubt} ${way}`, isWorthIt };
+}
+
+/** What a radius mostly comes from, and what would shrink it. */
+export function radiusAdvice(bearings: Bearing[], { outliers }: LocatedTarget): string {
+  const [bearing] = bearings;
+  const distance = bearing && ownDistance(bearing);
+  if (bearings.length > 1 || !distance)
+    return `The ± comes from ${bearings.length - outliers.length} bearings. Getting closer would shrink it.`;
+
+  const parts = uncertaintyParts({
+    ...rayOf(bearing),
+    distanceM: distance.metres,
+    distanceErrorM: distance.errorM,
+  });
+  const walk = planWalk(bearing).isWorthIt ? ' or a bearing from the side' : '';
+  const causes = {
+    observer: 'your own position. A better fix would shrink it',
+    azimuth: 'the azimuth. A sighting compass, or getting closer, would shrink it',
+    distance: `the distance. A rangefinder${walk} would shrink it`,
+    sphere: 'the length of the line. Getting closer would shrink it',
+  };
+  const largest = (Object.keys(parts) as (keyof typeof parts)[]).reduce((a, b) =>
+    parts[b] > parts[a] ? b : a,
+  );
+  return `The ± comes mostly from ${causes[largest]}.`;
+}

@@ -1,0 +1,75 @@
+import type { Bearing } from '../bearing/bearing.types';
+import { locate } from '../bearing/locate';
+import type { LocatedTarget } from '../geo';
+import type { Draft, Entry, Fault, Step, Visit } from './draft.types';
+import { bearingOf, blankEntry, NO_PLACE, withoutTyping } from './entry';
+
+const NO_DISTANCE: Fault = {
+  field: 'distance',
+  error: 'Type a distance in metres, or tap a preset.',
+};
+
+export const entryOf = ({ entries, entryId }: Draft): Entry =>
+  entries.find(({ id }) => id === entryId) ?? blankEntry(entryId);
+
+/** The bearings that can be read, and their target or why there is none. */
+export type Outcome = { bearings: Bearing[]; located: LocatedTarget | Fault };
+
+export function outcomeOf({ entries }: Draft): Outcome {
+  const results = entries.filter((entry) => entry.reading).map(bearingOf);
+  const bearings = results.filter((result): result is Bearing => !('error' in result));
+  const located = results.find((result) => 'error' in result) ?? locate(bearings);
+  return { bearings, located: 'error' in located ? { field: 'bearings', ...located } : located };
+}
+
+/** What keeps the user on this step. A place that follows the GPS needs a fix. */
+export function obstacleOf(draft: Draft, hasFix: boolean, outcome: Outcome): Fault | null {
+  const entry = entryOf(draft);
+  if (draft.step === 'observer')
+    return (entry.placeRule === 'followsGps' ? hasFix : entry.place) ? null : NO_PLACE;
+  if (draft.step === 'result') return 'error' in outcome.located ? outcome.located : null;
+  const bearing = bearingOf(entry);
+  if ('error' in bearing) return bearing;
+  const needsDistance = draft.step === 'mapDistance' || draft.entries.length === 1;
+  return needsDistance && !bearing.distance ? NO_DISTANCE : null;
+}
+
+const isAboutAll = (step: Step) => step === 'result' || step === 'form';
+
+/** A bearing that was begun but never aimed goes when the user turns to something else. */
+export function arrive(draft: Draft, step: Step, entryId: string, trail: Visit[]): Draft {
+  const stays = (entry: Entry) => entry.reading || (entry.id === entryId && !isAboutAll(step));
+  const entries = draft.entries.some(stays) ? draft.entries.filter(stays) : draft.entries;
+  const exists = (id: string) => entries.some((entry) => entry.id === id);
+  return {
+    ...draft,
+    step,
+    entryId: exists(entryId) ? entryId : (entries[0]?.id ?? entryId),
+    entries: isAboutAll(step) ? entries.map(withoutTyping) : entries,
+    trail: trail.filter((visit) => isAboutAll(visit.step) || exists(visit.entryId)),
+  };
+}
+
+const visitOf = ({ step, entryId }: Draft, undo: Visit['undo']): Visit => ({ step, entryId, undo });
+
+/** Reaching a step that is on the trail unwinds to it, so Back never goes in circles. */
+export function goOn(draft: Draft, step: Step, entryId = draft.entryId): Draft {
+  const path = [...draft.trail, visitOf(draft, null)];
+  // The steps of a change under way are its own, though the first pass had the same ones.
+  const changeStart = isAboutAll(step) ? 0 : path.findLastIndex((visit) => visit.undo);
+  const index = path.findLastIndex(
+    (visit, at) =>
+      at >= changeStart && visit.step === step && (isAboutAll(step) || visit.entryId === entryId),
+  );
+  return arrive(draft, step, entryId, index < 0 ? path : path.slice(0, index));
+}
+
+export const revise = (draft: Draft, step: Step, entryId = draft.entryId) =>
+  arrive(draft, step, entryId, [...draft.trail, visitOf(draft, draft.entries)]);
+
+export function goBack(draft: Draft): Draft {
+  const visit = draft.trail.at(-1);
+  if (!visit) return draft;
+  const entries = visit.undo ?? draft.entries;
+  return arrive({ ...draft, entries }, visit.step, visit.entryId, draft.trail.slice(0, -1));
+}
