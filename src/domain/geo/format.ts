@@ -13,12 +13,21 @@ export const groupDigits = (value: number | string) =>
 
 export const formatWgs84 = ({ lat, lon }: LatLon) => `${fixed(lat, 6)}, ${fixed(lon, 6)}`;
 
-/** Spelled out, for choosing between two readings of typed text. */
-export function describeHemispheres(point: LatLon): string {
-  const axis = (deg: number, letters: string) =>
-    `${roundTo(Math.abs(deg), 6)}° ${letters[deg < 0 ? 1 : 0]}`;
-  return `${axis(point.lat, 'NS')}, ${axis(point.lon, 'EW')}${toLv95(point) ? ' (in the LV95 area)' : ''}`;
+type Axis = keyof LatLon;
+const HEMISPHERES = { lat: 'NS', lon: 'EW' };
+
+/** `deg` is the value as shown, so that nothing rounded to zero is south or west. */
+const hemisphereOf = (deg: number, axis: Axis) => HEMISPHERES[axis].charAt(deg < 0 ? 1 : 0);
+
+/** `46.948° N` */
+export function formatDegrees(deg: number, axis: Axis): string {
+  const rounded = roundTo(deg, 6);
+  return `${Math.abs(rounded)}° ${hemisphereOf(rounded, axis)}`;
 }
+
+/** Spelled out, for choosing between readings of typed text. */
+export const describeHemispheres = (point: LatLon) =>
+  `${formatDegrees(point.lat, 'lat')}, ${formatDegrees(point.lon, 'lon')}${toLv95(point) ? ' (in the LV95 area)' : ''}`;
 
 export function formatLv95(point: LatLon): string {
   const grid = toLv95(point);
@@ -30,13 +39,13 @@ export const formatPosition = (point: LatLon, system: CoordinateSystem) =>
 
 /** The geocachers' form: `N 46° 56.880 E 007° 27.634`. */
 export function formatDegreesMinutes({ lat, lon }: LatLon): string {
-  const axis = (deg: number, letters: string, width: number) => {
+  const half = (deg: number, axis: Axis, width: number) => {
     const thousandths = Math.round(Math.abs(deg) * 60_000);
     const degrees = String(Math.floor(thousandths / 60_000)).padStart(width, '0');
     const minutes = ((thousandths % 60_000) / 1000).toFixed(3).padStart(6, '0');
-    return `${letters[deg < 0 && thousandths > 0 ? 1 : 0]} ${degrees}° ${minutes}`;
+    return `${hemisphereOf(Math.sign(deg) * thousandths, axis)} ${degrees}° ${minutes}`;
   };
-  return `${axis(lat, 'NS', 2)} ${axis(lon, 'EW', 3)}`;
+  return `${half(lat, 'lat', 2)} ${half(lon, 'lon', 3)}`;
 }
 
 export const formatGeoUri = (point: LatLon, radiusM: number | null) =>

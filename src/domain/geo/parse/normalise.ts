@@ -4,9 +4,9 @@ import { groupDigits } from '../format';
 import type { Refusal } from '../geo.types';
 
 /** One spelling for each space, dash, quote and degree sign that keyboards and documents produce. */
-export function normalise(typed: string): { text: string } | Refusal {
-  if (typed.length > LIMITS.typedChars) {
-    return { error: `The text is too long: at most ${groupDigits(LIMITS.typedChars)} characters.` };
+export function normalise(typed: string, maxChars: number): { text: string } | Refusal {
+  if (typed.length > maxChars) {
+    return { error: `The text is too long: at most ${groupDigits(maxChars)} characters.` };
   }
   const text = typed
     .replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '')
@@ -15,7 +15,9 @@ export function normalise(typed: string): { text: string } | Refusal {
     .replace(/[”“„‟″‶ʺ˝]|''/g, '"')
     .normalize('NFKC')
     .replace(/[\u2010-\u2015−]/g, '-')
-    .replace(/\s+/g, ' ')
+    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
+    .replace(/[^\S\n]+/g, ' ')
+    .replace(/ ?\n ?/g, '\n')
     .trim();
   return text ? { text } : { error: 'Nothing entered.' };
 }
@@ -36,7 +38,7 @@ const ABOUT_AFTER = new RegExp(String.raw`(?<=[\d °]) ?(?:${ABOUT})\.?$`);
 
 /** A distance or an angle, in lower case and without its "about". */
 export function normaliseMeasure(typed: string): { text: string } | Refusal {
-  const clean = normalise(typed);
+  const clean = normalise(typed, LIMITS.typedChars);
   if ('error' in clean) return clean;
   return {
     text: clean.text.toLowerCase().replace(ABOUT_BEFORE, '').replace(ABOUT_AFTER, '').trim(),

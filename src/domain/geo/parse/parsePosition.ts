@@ -1,21 +1,74 @@
-import type { ParsedPosition } from '../geo.types';
-import { cutsOf, joinTokens } from './cuts';
-import { readDegrees } from './degrees';
-import { readGrid } from './grid';
-import { coordinatesInLink } from './links';
+import { LIMITS } from '@/config/limits';
+
+import type { ParsedPosition, Refusal } from '../geo.types';
+import { placesOf } from './choose/places';
+import { findLinks } from './find/links';
+import { findInRunningText } from './find/runningText';
+import { findUnsupported, guessUnsupported } from './find/unsupported';
+import { findAsWholeText } from './find/wholeText';
 import { normalise } from './normalise';
-import { tokenize } from './tokenize';
+import type { AxisOrder, Findings, Span } from './parse.types';
 
-/** Reads WGS84, LV95 or LV03 as people type or paste it. It never guesses, and looks nothing up. */
+const NO_POSITION: Refusal = {
+  error: 'No position was found in this text. Enter the coordinates alone, such as 46.948, 7.4474.',
+};
+const TOO_MANY: Refusal = {
+  error: `This text holds over ${LIMITS.pastedPlaces} positions. Paste only the one you mean.`,
+};
+
+/** `lon, lat`, `POINT(…)` and GeoJSON's `"coordinates": […]`, before the first coordinate */
+const LONGITUDE_FIRST =
+  /\b(?:long?|lng|longitude) ?[,/;] ?lat(?:itude)?\b|\bPOINT\(|"coordinates" ?: ?\[/i;
+
+/** Overwrites the spans with spaces, so that all else stays where it is. */
+const blankOut = (text: string, spans: Span[]) =>
+  spans.reduce(
+    (rest, { start, end }) => rest.slice(0, start) + ' '.repeat(end - start) + rest.slice(end),
+    text,
+  );
+
+/** Finds and reads the candidates. The refusals come most telling first. */
+function findAll(text: string): Findings & { faults: Refusal[] } {
+  const links = findLinks(text);
+  const withoutLinks = blankOut(text, links.spans);
+  const unsupported = findUnsupported(withoutLinks);
+  const rest = blankOut(withoutLinks, unsupported);
+  const [heading = ''] = rest.split(/\d[.,]\d{3}/);
+  const order: AxisOrder = LONGITUDE_FIRST.test(heading) ? 'longitudeFirst' : 'unknown';
+
+  // Beside a link's place, loose numbers are part of the message.
+  const whole = findAsWholeText(links.candidates.length > 0 ? '' : rest, order);
+  const isSettled = whole.candidates.some(({ isDoubtful }) => !isDoubtful);
+  const running = findInRunningText(isSettled ? '' : rest, order);
+  return {
+    candidates: [...links.candidates, ...running.candidates, ...whole.candidates],
+    faults: running.faults,
+    refusals: [
+      ...unsupported,
+      ...running.faults,
+      ...running.refusals,
+      guessUnsupported(rest),
+      ...links.refusals,
+      ...whole.refusals,
+    ].filter((refusal) => refusal !== undefined),
+  };
+}
+
+/**
+ * Reads WGS84, LV95 or LV03 as people type or paste it, in three stages: `find/` the candidates,
+ * `read/` each, and `choose/` the places that they mean. It never guesses, and looks nothing up.
+ */
 export function parsePosition(typed: string): ParsedPosition {
-  const clean = normalise(typed);
+  const clean = normalise(typed, LIMITS.pastedChars);
   if ('error' in clean) return clean;
-  const link = coordinatesInLink(clean.text);
-  if (link && 'error' in link) return link;
-  const result = tokenize((link ?? clean).text);
-  if ('error' in result) return result;
+  const { candidates, refusals, faults } = findAll(clean.text);
+  if (candidates.length > 3 * LIMITS.pastedPlaces) return TOO_MANY;
 
-  const whole = joinTokens(result.tokens);
-  const cuts = cutsOf(result.tokens);
-  return readGrid(whole, cuts.flat()) ?? readDegrees(whole, cuts, link !== null);
+  const choices = placesOf(clean.text, candidates);
+  const [first, second] = choices;
+  if (!first) return { error: (refusals[0] ?? NO_POSITION).error };
+  if (choices.length > LIMITS.pastedPlaces) return TOO_MANY;
+  // Taking the only good position unasked would be wrong if the faulty one is meant.
+  if (!second && faults[0]) return faults[0];
+  return { ...first, ...(second && { alternative: second.value }), choices };
 }

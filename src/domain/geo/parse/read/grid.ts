@@ -1,14 +1,23 @@
-import type { ParsedPosition } from '../geo.types';
-import { fromLv95, isInLv95Area } from '../lv95';
+import type { Refusal } from '../../geo.types';
+import { fromLv95, isInLv95Area } from '../../lv95';
+import type { Reading } from '../parse.types';
 import type { Cut } from './cuts';
 
-// Points and commas group only in pairs: 2.570150 is degrees, 2.570.150 is metres.
-const WHOLE = String.raw`\d[' ]\d{3}[' ]?\d{3}|\d\.\d{3}\.\d{3}|\d,\d{3},\d{3}|\d{2,4}[' .,]?\d{3}`;
-const METRES = new RegExp(String.raw`^([ENOXY])? ?(${WHOLE})(?:[.,](\d+))? ?m? ?([ENOXY])?$`);
+/**
+ * `2'570'150`, `2.570.150`, `2,570,150`, `570 150`. Points and commas group only in pairs:
+ * 2.570150 is degrees.
+ */
+export const WHOLE_METRES = String.raw`\d[' ]\d{3}[' ]?\d{3}|\d\.\d{3}\.\d{3}|\d,\d{3},\d{3}|\d{2,4}[' .,]?\d{3}`;
+/** `E 2570150.5`, `203420 m N` */
+const METRES = new RegExp(
+  String.raw`^(?<before>[ENOXY])? ?(?<whole>${WHOLE_METRES})(?:[.,](?<decimals>\d+))? ?m? ?(?<after>[ENOXY])?$`,
+);
+/** `26000`, `2'600`: more digits than degrees have. */
+const GRID_SIZED = /(?<![\d.,])(?:\d{5}|\d+'\d{3})/;
 
-function readMetres(text: string) {
-  const [match, before, whole = '', decimals = '', after] = METRES.exec(text) ?? [];
-  if (!match || (before && after)) return null;
+function readMetres(symbols: string) {
+  const { before, whole, decimals = '', after } = METRES.exec(symbols)?.groups ?? {};
+  if (!whole || (before && after)) return null;
   return {
     value: Number(`${whole.replace(/\D/g, '')}.${decimals}`),
     decimals: decimals.length,
@@ -16,7 +25,7 @@ function readMetres(text: string) {
   };
 }
 
-function readPair({ left, right }: Cut): ParsedPosition | null {
+function readPair({ left, right }: Cut): Reading | Refusal | null {
   const first = readMetres(left);
   const second = readMetres(right);
   if (!first || !second) return null;
@@ -38,20 +47,21 @@ function readPair({ left, right }: Cut): ParsedPosition | null {
     return { error: 'E and N are swapped: the easting is the larger number.' };
   }
   return {
-    value: fromLv95(point),
+    points: [fromLv95(point)],
+    notation: isLv03 ? 'lv03' : 'lv95',
     system: isLv03 ? 'lv03' : 'lv95',
     precisionM: isLv03 ? 2 : 0.5 / 10 ** Math.max(east.decimals, north.decimals),
   };
 }
 
 /** LV95 or LV03; null if the numbers are not of a grid's size. */
-export function readGrid(whole: string, cuts: Cut[]): ParsedPosition | null {
+export function readGrid(symbols: string, cuts: Cut[]): Reading | Refusal | null {
   const readings = cuts.map(readPair).filter((reading) => reading !== null);
-  const best = readings.find((reading) => 'value' in reading) ?? readings[0];
+  const best = readings.find((reading) => 'points' in reading) ?? readings[0];
   if (best) return best;
-  if (!/(^|[^\d.,])(\d{5}|\d+'\d{3})/.test(whole)) return null;
+  if (!GRID_SIZED.test(symbols)) return null;
   return {
-    error: readMetres(whole)
+    error: readMetres(symbols)
       ? 'This is one number only. A position needs an easting and a northing.'
       : 'LV95 is two numbers of seven digits each, such as 2600000 1200000. A digit is missing or extra.',
   };

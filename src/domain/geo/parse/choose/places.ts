@@ -1,0 +1,74 @@
+import type { LatLon, TextPlace } from '../../geo.types';
+import { courseBetween } from '../../sphere';
+import type { Candidate } from '../parse.types';
+import { statedAccuracy } from './accuracy';
+import { labelsOf, toLabel } from './labels';
+
+/** One reading of one candidate, with what the text around it says. */
+type Mention = Omit<Candidate, 'points' | 'label' | 'accuracyM'> & {
+  value: LatLon;
+  label: string | null;
+  accuracy: ReturnType<typeof statedAccuracy>;
+};
+
+/** Other programs convert between the systems by formulas that differ by this much. */
+const CONVERSION_M = 2;
+
+function mentionsOf(text: string, candidates: Candidate[]): Mention[] {
+  const inOrder = [...candidates].sort((a, b) => a.start - b.start);
+  const labels = labelsOf(text, inOrder);
+  return inOrder.flatMap((candidate, index) => {
+    const next = inOrder.find(({ start }) => start >= candidate.end);
+    const [restOfParagraph = ''] = text.slice(candidate.end, next?.start).split('\n\n');
+    const leadIn = index === 0 ? text.slice(0, candidate.start) : '';
+    const accuracy =
+      candidate.accuracyM ?? statedAccuracy(restOfParagraph) ?? statedAccuracy(leadIn);
+    const label = labels[index] ?? toLabel(candidate.label ?? '', 'first');
+    return candidate.points.map((value) => ({ ...candidate, value, label, accuracy }));
+  });
+}
+
+/** How far apart two mentions of one place can be. Digits may have been cut off, on both axes. */
+function toleranceM(a: Mention, b: Mention): number {
+  const isWrittenAlike = a.notation === b.notation && a.isMapCentre === b.isMapCentre;
+  if (isWrittenAlike || a.start === b.start) return 0.1;
+  const precisionM = Math.max(a.precisionM, b.precisionM);
+  return CONVERSION_M + (a.isMapCentre || b.isMapCentre ? 1 : 3) * precisionM;
+}
+
+type Group = [Mention, ...Mention[]];
+
+function groupByPlace(mentions: Mention[]): Group[] {
+  const groups: Group[] = [];
+  for (const mention of mentions) {
+    const apartM = (other: Mention) => courseBetween(other.value, mention.value).distanceM;
+    const [nearest] = groups
+      .filter((group) => group.every((other) => apartM(other) <= toleranceM(other, mention)))
+      .sort((a, b) => apartM(a[0]) - apartM(b[0]));
+    if (nearest) nearest.push(mention);
+    else groups.push([mention]);
+  }
+  return groups;
+}
+
+function toPlace(group: Group): TextPlace {
+  // A later mention has to be clearly finer, or a rounded conversion would replace its source.
+  const finest = group.reduce((best, next) =>
+    next.precisionM < best.precisionM / 2 ? next : best,
+  );
+  const stated = group
+    .map(({ accuracy }) => accuracy)
+    .filter((accuracy) => typeof accuracy === 'number');
+  return {
+    value: finest.value,
+    system: finest.system,
+    precisionM: Math.max(finest.precisionM, ...stated),
+    isAccuracyUnknown: stated.length === 0 && group.some(({ accuracy }) => accuracy === 'unknown'),
+    isMapCentre: finest.isMapCentre ?? false,
+    label: group.find(({ label }) => label)?.label ?? null,
+  };
+}
+
+/** The different places that the candidates mean, in the order of the text. */
+export const placesOf = (text: string, candidates: Candidate[]): TextPlace[] =>
+  groupByPlace(mentionsOf(text, candidates)).map(toPlace);
