@@ -1,84 +1,87 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
 
-import { Choice, Hero, Page, Panel, Txt } from '@/components/ui';
-import { describeAccuracy } from '@/domain/bearing/describe';
-import { guidance } from '@/domain/bearing/guidance';
-import { formatRadius, type LatLon } from '@/domain/geo';
+import { Chip, ChipStrip, Choice, Fact, Page, Panel } from '@/components/ui';
+import { describeMagneticAzimuth, describeSight } from '@/domain/bearing/guidance';
+import { observerName } from '@/domain/map/shapes';
 import { positionOf } from '@/domain/observation/record';
-import { useGps, useLiveAzimuth } from '@/hooks/useSensors';
-import { palettes, space } from '@/theme';
+import { useGps } from '@/hooks/useSensors';
 
 import { CompassWarnings } from '../compass/CompassWarnings';
-import { Turning } from '../compass/Turning';
+import { MediaViewer } from '../media/MediaViewer';
 import type { RecordProps } from '../observation/WithRecord';
 import { Coordinates } from '../position/Coordinates';
 import { AccessNotice, FixNotice } from '../position/GpsNotices';
 import { leavePage } from '../shell/navigation';
+import { FindHero } from './FindHero';
 
-type ArrowProps = { here: LatLon; azimuthDeg: number };
-
-function Arrow({ here, azimuthDeg }: ArrowProps) {
-  const heading = useLiveAzimuth(here);
+/** What helps to recognise the place. */
+function Reminders({ record: { notes, media } }: RecordProps) {
+  const photo = media.find(({ kind }) => kind === 'photo');
+  if (!notes && !photo) return null;
   return (
-    heading && (
-      <View style={styles.arrow} testID="find-arrow">
-        <Turning deg={azimuthDeg - heading.deg}>
-          <Svg height={180} viewBox="-50 -50 100 100" width={180}>
-            <Circle fill={palettes.dark.card} r={49} stroke={palettes.dark.border} />
-            <Path d="M0 -38L24 28L0 15L-24 28Z" fill={palettes.dark.action} />
-          </Svg>
-        </Turning>
-      </View>
-    )
+    <Panel>
+      {notes !== '' && <Fact label="Notes" value={notes} variant="body" />}
+      {photo && <MediaViewer item={photo} />}
+    </Panel>
   );
 }
 
 export function FindScreen({ record }: RecordProps) {
-  const [goalName, setGoalName] = useState<'target' | 'observer'>('target');
-  const { fix } = useGps();
-  const look = goalName === 'observer' ? (record.bearings[0] ?? null) : null;
-  const goal = look ? look.place : positionOf(record);
-  const way = fix && guidance(fix, goal, look);
-  const radiusM = record.uncertaintyRadiusM;
-  const doubt = look
-    ? describeAccuracy(look.place.accuracyM)
-    : radiusM === null
-      ? 'accuracy unknown'
-      : formatRadius(radiusM);
+  const [goal, setGoal] = useState<'target' | 'observer'>('target');
+  const [chosenIndex, setChosenIndex] = useState(0);
+  const { access, fix } = useGps();
+  const { bearings } = record;
+  const target = positionOf(record);
+  const bearing = bearings[chosenIndex];
+  const look = goal === 'observer' ? bearing : undefined;
+  const observer = observerName(chosenIndex, bearings.length);
+  const canLocate = access !== 'denied' && access !== 'off';
 
   return (
     <Page onBack={leavePage} subtitle={record.subject} title="Find again">
-      {record.type === 'bearing' && (
+      {bearing && (
         <Choice
           name="Go to"
-          onChange={setGoalName}
+          onChange={setGoal}
           options={{ target: 'Target', observer: 'Observer’s spot' }}
-          value={goalName}
+          value={goal}
         />
       )}
+      {look && bearings.length > 1 && (
+        <ChipStrip>
+          {bearings.map(({ id }, index) => (
+            <Chip
+              isOn={index === chosenIndex}
+              key={id}
+              label={observerName(index, bearings.length)}
+              onPress={() => setChosenIndex(index)}
+              role="radio"
+            />
+          ))}
+        </ChipStrip>
+      )}
+      {canLocate && <FindHero look={look} record={record} />}
       <AccessNotice />
-      <Hero>
-        {fix && way && way.azimuthDeg !== null && <Arrow azimuthDeg={way.azimuthDeg} here={fix} />}
-        <Txt isCentred variant="figure">
-          {way?.figure ?? '–'}
-        </Txt>
-        <Txt isCentred variant="heading">
-          {way?.line ?? 'Waiting for your position'}
-        </Txt>
-        <Txt isCentred tone="muted" variant="small">{`Recorded position: ${doubt}`}</Txt>
-      </Hero>
       <FixNotice />
-      <CompassWarnings
-        observer={fix}
-        silenceAdvice="Follow the true bearing with a map or a hand compass."
-      />
+      {bearing && (look || !fix || !canLocate) && (
+        <Panel>
+          <Fact
+            label={`Recorded bearing, from ${bearings.length > 1 ? observer : 'the observer’s spot'}`}
+            note={`On a hand compass: ${describeMagneticAzimuth(bearing.azimuth)}`}
+            value={describeSight(bearing, target)}
+          />
+        </Panel>
+      )}
+      {canLocate && (
+        <CompassWarnings
+          observer={fix}
+          silenceAdvice="Follow the true bearing with a map or a hand compass."
+        />
+      )}
       <Panel>
-        <Coordinates of={look ? 'Observer' : 'Target'} point={goal} withMinutes />
+        <Coordinates of={look ? observer : 'Target'} point={look?.place ?? target} withMinutes />
       </Panel>
+      <Reminders record={record} />
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ arrow: { alignItems: 'center', paddingVertical: space.sm } });

@@ -13,6 +13,7 @@ import { addBearing } from '@/jobs/startDraft';
 import type { StepProps } from '../draft/draft.types';
 import { SaveAction } from '../draft/SaveAction';
 import { MapCanvas } from '../map/MapCanvas';
+import { OpenInMaps } from '../observation/OpenInMaps';
 import { BearingActions, BearingCard } from './BearingCard';
 import { DeclinationNotice } from './ObserverNotices';
 import { StepPage } from './StepPage';
@@ -100,6 +101,7 @@ export function ResultStep(props: StepProps) {
       )}
       {lead && <MapCanvas {...bearingShapes(bearings, target)} height={240} />}
       {target && canAdd && <Button {...add} />}
+      {target && <OpenInMaps point={target.target} />}
       {!canAdd && (
         <Notice title={`A record holds at most ${LIMITS.bearings} bearings.`} tone="blue" />
       )}

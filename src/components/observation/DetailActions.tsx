@@ -4,13 +4,15 @@ import { useState } from 'react';
 import { Button, Cluster, ConfirmSheet, Notice } from '@/components/ui';
 import { messageOf } from '@/domain/errors';
 import { extentOf, recordMapShapes } from '@/domain/map/shapes';
-import { shareText } from '@/domain/observation/record';
+import { positionOf } from '@/domain/observation/record';
+import { shareText } from '@/domain/observation/shareText';
 import { useAction } from '@/hooks/useAction';
 import { deleteRecord } from '@/jobs/deletion';
 import { system } from '@/services/system/system';
 import { useRecordsStore } from '@/store/recordsStore';
 
 import { leavePage, openExport } from '../shell/navigation';
+import { OpenInMaps } from './OpenInMaps';
 import type { RecordProps } from './WithRecord';
 
 export function DetailActions({ record }: RecordProps) {
@@ -43,6 +45,7 @@ export function DetailActions({ record }: RecordProps) {
         />
       </Cluster>
       {shareNote && <Notice title={shareNote} tone="blue" />}
+      <OpenInMaps point={positionOf(record)} />
       <Cluster>
         <Button
           icon="archive-outline"

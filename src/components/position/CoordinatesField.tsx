@@ -1,7 +1,9 @@
-import { Button, Field, Notice, Txt } from '@/components/ui';
+import { Keyboard } from 'react-native';
+
+import { Answer, Button, Field, Notice, Txt } from '@/components/ui';
 import type { Place } from '@/domain/bearing/bearing.types';
 import { placeFromText } from '@/domain/bearing/place';
-import { describeHemispheres, parsePosition } from '@/domain/geo';
+import { describeChoices, formatRadius, parsePosition, type TextPlace } from '@/domain/geo';
 import { useShownError } from '@/hooks/useShownError';
 
 type CoordinatesFieldProps = {
@@ -14,6 +16,29 @@ type CoordinatesFieldProps = {
   onSubmit(): void;
 };
 
+function placeOf({ value, precisionM, isAccuracyUnknown }: TextPlace): Place {
+  const place = placeFromText(value, precisionM);
+  return isAccuracyUnknown ? { ...place, accuracyM: null } : place;
+}
+
+function ReadingNotes({ reading }: { reading: TextPlace }) {
+  return (
+    <>
+      {reading.isMapCentre && (
+        <Notice
+          text={`Going by its zoom, that is good to ${formatRadius(reading.precisionM)}. For an exact place, drop a pin in that map and share the pin.`}
+          title="This link marks no place: this is the middle of a map"
+        />
+      )}
+      {reading.system === 'lv03' && (
+        <Txt tone="muted" variant="small">
+          Read as old LV03 and shifted to LV95, which is good to about 2 m.
+        </Txt>
+      )}
+    </>
+  );
+}
+
 export function CoordinatesField({
   text,
   place,
@@ -22,14 +47,17 @@ export function CoordinatesField({
   onSubmit,
 }: CoordinatesFieldProps) {
   const parsed = text ? parsePosition(text) : null;
-  const reading = parsed && 'value' in parsed ? parsed : null;
+  const choices = parsed && 'choices' in parsed ? parsed.choices : [];
+  const chosen = choices.find(({ value }) => value.lat === place?.lat && value.lon === place.lon);
 
   function onChangeText(typed: string) {
     const next = parsePosition(typed);
-    onChange(
-      'value' in next && !next.alternative ? placeFromText(next.value, next.precisionM) : null,
-      typed,
-    );
+    onChange('value' in next && !next.alternative ? placeOf(next) : null, typed);
+  }
+
+  function choose(choice: TextPlace) {
+    Keyboard.dismiss();
+    onChange(placeOf(choice), text);
   }
 
   return (
@@ -45,28 +73,28 @@ export function CoordinatesField({
         label="Coordinates"
         onChangeText={onChangeText}
         onSubmitEditing={onSubmit}
-        placeholder="WGS84, LV95 or a map link"
+        placeholder="WGS84, LV95, a link or a message"
         value={text}
       />
-      {reading?.alternative && !place && (
-        <Notice
-          title="This can be read in two ways. Which do you mean?"
+      {choices.length > 1 && !place && (
+        <Answer
+          title={`This can mean ${choices.length} places. Which is it?`}
           tone={hasTried ? 'coral' : 'amber'}
         >
-          {[reading.value, reading.alternative].map((point) => (
-            <Button
-              key={describeHemispheres(point)}
-              label={describeHemispheres(point)}
-              onPress={() => onChange(placeFromText(point, reading.precisionM), text)}
-            />
+          {describeChoices(choices).map(({ choice, name }) => (
+            <Button key={name} label={name} onPress={() => choose(choice)} />
           ))}
-        </Notice>
+        </Answer>
       )}
-      {reading?.system === 'lv03' && (
-        <Txt tone="muted" variant="small">
-          Read as old LV03 and shifted to LV95, which is good to about 2 m.
-        </Txt>
+      {choices.length > 1 && chosen && (
+        <Button
+          icon="swap-vertical"
+          label={chosen.label ? `Chosen: ${chosen.label}. Choose again` : 'Choose again'}
+          onPress={() => onChange(null, text)}
+          undoes
+        />
       )}
+      {chosen && <ReadingNotes reading={chosen} />}
     </>
   );
 }

@@ -1,29 +1,57 @@
-import { courseBetween, formatAzimuth, formatMetres, formatWind, type LatLon } from '../geo';
+import {
+  azimuthDigits,
+  courseBetween,
+  formatAzimuth,
+  formatDeclination,
+  formatMetres,
+  formatWind,
+  type LatLon,
+} from '../geo';
 import { ASSUMED } from './assumptions';
 import { trueAzimuth } from './azimuth';
-import type { Bearing, Fix } from './bearing.types';
+import type { Azimuth, Bearing, Fix } from './bearing.types';
 import { describeTrueAzimuth } from './describe';
+import { accuracyOf, isStale } from './place';
 
-/** However poor the fix, farther than this is not "there". */
+/** Farther than this is not "there", and a fix rougher than this cannot tell. */
 const MAX_ARRIVAL_M = 25;
 
-type Guidance = { figure: string; line: string; azimuthDeg: number | null };
+export type Guidance = { figure: string; line: string; azimuthDeg: number | null };
 
-/** The way to `goal`. On arrival it points along `look`, the bearing that was taken from there. */
-export function guidance(fix: Fix, goal: LatLon, look: Bearing | null): Guidance {
-  const { distanceM, azimuthDeg } = courseBetween(fix, goal);
+export const describeSlope = (angleDeg: number) =>
+  angleDeg === 0 ? 'level' : `${Math.abs(angleDeg)}° ${angleDeg > 0 ? 'up' : 'down'}`;
+
+/** What a hand compass showed, or would have shown, on the day. */
+export function describeMagneticAzimuth({ deg, north, declination }: Azimuth): string {
+  const magnetic =
+    north === 'magnetic' ? `${azimuthDigits(deg)}°` : formatAzimuth(deg - declination.deg);
+  return `${magnetic} magnetic, declination ${formatDeclination(declination.deg)}`;
+}
+
+/** `90.0° true, 1'000 m out, 12° up`. A bearing with no distance of its own takes the target's. */
+export function describeSight({ place, azimuth, distance }: Bearing, target: LatLon): string {
+  const metres = distance?.metres ?? Math.round(courseBetween(place, target).distanceM);
+  const slope = distance?.slope ? `, ${describeSlope(distance.slope.angleDeg)}` : '';
+  return `${describeTrueAzimuth(azimuth)}, ${formatMetres(metres)} out${slope}`;
+}
+
+/** The way to `target`, or to where `look` was taken. On arrival there it points along `look`. */
+export function guidance(fix: Fix, nowMs: number, target: LatLon, look?: Bearing): Guidance {
+  const { distanceM, azimuthDeg } = courseBetween(fix, look?.place ?? target);
   const figure = formatMetres(Math.round(distanceM));
-  const arrivalM = Math.min(MAX_ARRIVAL_M, Math.max(ASSUMED.minPlaceAccuracyM, fix.accuracyM ?? 0));
-  if (distanceM > arrivalM)
-    return {
-      figure,
-      azimuthDeg,
-      line: `${formatAzimuth(azimuthDeg)} true, ${formatWind(azimuthDeg)}`,
-    };
+  const accuracyM = Math.max(ASSUMED.minPlaceAccuracyM, accuracyOf(fix));
+  if (distanceM > Math.min(MAX_ARRIVAL_M, accuracyM)) {
+    const line = `${formatAzimuth(azimuthDeg)} true, ${formatWind(azimuthDeg)}`;
+    return { figure, azimuthDeg, line };
+  }
+
+  const doubt = isStale(fix, nowMs) ? 'old' : accuracyM > MAX_ARRIVAL_M ? 'rough' : null;
+  if (doubt)
+    return { figure, azimuthDeg: null, line: `You may be close. The fix is too ${doubt} to tell.` };
   if (!look) return { figure, azimuthDeg: null, line: 'You are there.' };
   return {
     figure,
     azimuthDeg: trueAzimuth(look.azimuth),
-    line: `You are there. Look ${describeTrueAzimuth(look.azimuth)}${look.distance ? `, ${formatMetres(look.distance.metres)} out` : ''}.`,
+    line: `You are there. Look ${describeSight(look, target)}.`,
   };
 }

@@ -1,5 +1,5 @@
 import { roundAzimuth, roundTo } from './angles';
-import type { CoordinateSystem, LatLon } from './geo.types';
+import type { CoordinateSystem, LatLon, TextPlace } from './geo.types';
 import { toLv95 } from './lv95';
 
 export const SYSTEM_NAMES = { wgs84: 'WGS84', lv95: 'LV95' } as const;
@@ -20,14 +20,24 @@ const HEMISPHERES = { lat: 'NS', lon: 'EW' };
 const hemisphereOf = (deg: number, axis: Axis) => HEMISPHERES[axis].charAt(deg < 0 ? 1 : 0);
 
 /** `46.948° N` */
-export function formatDegrees(deg: number, axis: Axis): string {
-  const rounded = roundTo(deg, 6);
+export function formatDegrees(deg: number, axis: Axis, decimals = 6): string {
+  const rounded = roundTo(deg, decimals);
   return `${Math.abs(rounded)}° ${hemisphereOf(rounded, axis)}`;
 }
 
-/** Spelled out, for choosing between readings of typed text. */
-export const describeHemispheres = (point: LatLon) =>
-  `${formatDegrees(point.lat, 'lat')}, ${formatDegrees(point.lon, 'lon')}${toLv95(point) ? ' (in the LV95 area)' : ''}`;
+export const describeHemispheres = ({ lat, lon }: LatLon) =>
+  `${formatDegrees(lat, 'lat')}, ${formatDegrees(lon, 'lon')}`;
+
+/** Names that tell the places of a text apart. */
+export function describeChoices(choices: TextPlace[]) {
+  const areAllSwiss = choices.every(({ value }) => toLv95(value));
+  return choices.map((choice) => {
+    const { label, value, isMapCentre } = choice;
+    const caption = label ?? (isMapCentre ? 'Middle of the map' : null);
+    const area = !areAllSwiss && toLv95(value) ? ' (in the LV95 area)' : '';
+    return { choice, name: `${caption ? `${caption}: ` : ''}${describeHemispheres(value)}${area}` };
+  });
+}
 
 export function formatLv95(point: LatLon): string {
   const grid = toLv95(point);

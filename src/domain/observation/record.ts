@@ -1,18 +1,7 @@
 import type { Place } from '../bearing/bearing.types';
-import { describeTrueAzimuth } from '../bearing/describe';
 import { locate } from '../bearing/locate';
-import {
-  formatGeoUri,
-  formatLv95,
-  formatMetres,
-  formatRadius,
-  formatWgs84,
-  groupDigits,
-  type LatLon,
-  type LocatedTarget,
-} from '../geo';
+import { groupDigits, type LatLon, type LocatedTarget } from '../geo';
 import type { Observation, ObservationRecord } from './observation.types';
-import { formatStampWithZone } from './time';
 
 export const TYPE_NAMES = { bearing: 'Bearing', quick: 'Quick' } as const;
 
@@ -41,29 +30,6 @@ export function locatedOf(record: ObservationRecord): LocatedTarget {
     target: positionOf(record),
     radiusM: record.uncertaintyRadiusM ?? 0,
   };
-}
-
-/** Plain text from which anyone can redo the computation. */
-export function shareText(record: ObservationRecord): string {
-  const [bearing] = record.bearings;
-  const position = positionOf(record);
-  const radiusM = record.uncertaintyRadiusM;
-  const name = bearing ? 'Target' : 'Position';
-  return [
-    record.count > 1 ? `${record.subject} × ${record.count}` : record.subject,
-    formatStampWithZone(record.observedAt),
-    ...(bearing?.distance
-      ? [
-          `Observer: ${formatWgs84(bearing.place)}`,
-          `Azimuth: ${describeTrueAzimuth(bearing.azimuth)}`,
-          `Distance: ${formatMetres(bearing.distance.metres)}`,
-        ]
-      : []),
-    `${name} WGS84: ${formatWgs84(position)}`,
-    `${name} LV95: ${formatLv95(position)}`,
-    `Uncertainty: ${radiusM === null ? 'unknown' : formatRadius(radiusM)}`,
-    formatGeoUri(position, radiusM),
-  ].join('\n');
 }
 
 export const countOf = (count: number, noun: string) =>

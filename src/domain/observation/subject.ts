@@ -24,11 +24,11 @@ export function suggestSubjects(recent: string[], typed: string): string[] {
 /** Letters that Unicode does not take apart into a base and an accent. */
 const PLAIN_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', æ: 'ae', œ: 'oe' };
 
-/** The subject key without accents. */
+/** The subject key without accents, and without what people leave out or add between words. */
 export const searchKey = (text: string) =>
   subjectKey(text)
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[\u0300-\u036f '`.\u00ad\u2010-\u2015-]/g, '')
     .replace(/[øłđæœ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 
 /**
@@ -39,6 +39,5 @@ export const searchKey = (text: string) =>
 export function searchSpellings(subject: string): string {
   const key = subjectKey(subject);
   const spelledOut = key.replace(/[äöüø]/g, '$&e');
-  const bare = (text: string) => text.replace(/'/g, '').replace(/-/g, ' ');
-  return [...new Set([key, spelledOut, bare(key), bare(spelledOut)].map(searchKey))].join('\n');
+  return [...new Set([key, spelledOut].map(searchKey))].join('\n');
 }

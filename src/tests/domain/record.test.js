@@ -7,7 +7,8 @@ import { recordOfDraft } from '@/domain/draft/toRecord';
 import { csvHeader, csvRows } from '@/domain/export/csv';
 import { courseBetween, parsePosition } from '@/domain/geo';
 import { observationSchema } from '@/domain/observation/observation.validation';
-import { positionOf, shareText } from '@/domain/observation/record';
+import { positionOf } from '@/domain/observation/record';
+import { shareText } from '@/domain/observation/shareText';
 import { searchKey, subjectKey } from '@/domain/observation/subject';
 import { withWallTime } from '@/domain/observation/time';
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings.types';
@@ -165,7 +166,7 @@ test('subjects fold case and spacing beyond ASCII, and search folds accents too'
   expect(subjectKey(' MÄUSE  bussard ')).toBe(subjectKey('ma\u0308use bussard'));
   expect(subjectKey('WEISSSTORCH')).toBe(subjectKey('Weißstorch'));
   expect(subjectKey('Mause')).not.toBe(subjectKey('Mäuse'));
-  expect(searchKey('Montagu’s Havørn Épervier')).toBe("montagu's havorn epervier");
+  expect(searchKey('Montagu’s Havørn Épervier')).toBe('montagushavornepervier');
 });
 
 test('CSV keeps text as text and numbers as numbers', () => {

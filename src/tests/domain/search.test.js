@@ -3,12 +3,13 @@ import { searchKey, searchSpellings, suggestSubjects } from '@/domain/observatio
 const finds = (typed, subject) => searchSpellings(subject).includes(searchKey(typed));
 
 test.each([
-  ['Black-headed Gull', ['black headed', 'Black-Headed gull']],
+  ['Black-headed Gull', ['black headed', 'Black-Headed gull', 'blackheaded']],
   ['Mäusebussard', ['maeusebussard', 'mausebussard', 'MÄUSEBUSSARD', 'ma\u0308use']],
   ['Mönchsgrasmücke', ['moenchsgrasmuecke', 'grasmucke']],
   ['Cetti’s Warbler', ['cettis', "cetti's warbler"]],
   ['Blauelster', ['elster', 'blaue']],
-  ['Sea Eagle', ['eagle']],
+  ['Sea Eagle', ['eagle', 'sea-eagle']],
+  ['Blackcap', ['black cap']],
   ['Havørn', ['havorn', 'havoern']],
 ])('%s is found at every letter typed', (subject, searches) => {
   for (const search of searches) {

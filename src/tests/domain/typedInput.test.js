@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import * as geo from '@/domain/geo';
-import { shareText } from '@/domain/observation/record';
+import { shareText } from '@/domain/observation/shareText';
 
 import vectors from '../fixtures/typed-input.json';
 import { aRecord, BERN } from '../support/factories';

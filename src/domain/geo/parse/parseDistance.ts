@@ -9,7 +9,7 @@ const GROUPED =
   /^[1-9]\d{0,2}(?<mark>[' .,])\d{3}(?:\k<mark>\d{3})*(?:(?!\k<mark>)[.,](?<decimals>\d+))?$/;
 
 /** Every way to read the digits: `1,200` is 1200 to some and 1.2 to others. */
-function readings(digits: string): string[] {
+export function readDigits(digits: string): string[] {
   const grouped = GROUPED.exec(digits);
   const found = [];
   if (grouped) {
@@ -28,7 +28,7 @@ function split(typed: string): { numbers: string[]; unit: string } | Refusal {
   const clean = normaliseMeasure(typed);
   if ('error' in clean) return clean;
   const { sign = '', digits = '', unit = '' } = LENGTH.exec(clean.text)?.groups ?? {};
-  const numbers = readings(digits.trim()).map((number) => sign + number);
+  const numbers = readDigits(digits.trim()).map((number) => sign + number);
   return numbers.length > 0 ? { numbers, unit } : NOT_A_NUMBER;
 }
 

@@ -1,3 +1,5 @@
+import { readDigits } from '../parseDistance';
+
 const ACCURACY_WORD =
   'accuracy|accurate to|acc\\.?|uncertainty|radius|within|genauigkeit|unsicherheit|pr[eé]cisione?|incertitude|incertezza|rayon|raggio';
 const PLUS_MINUS = String.raw`(?:±|\+ ?/ ?-|\+-)`;
@@ -26,6 +28,6 @@ export function statedAccuracy(text: string): number | 'unknown' | undefined {
   if (!digits) return 'unknown';
   const metresPerUnit = METRES_PER_UNIT[unit.toLowerCase()] ?? 1;
   // `1,200` is likelier to be thousands in metres, and decimals in kilometres.
-  const plain = digits.replace(metresPerUnit === 1000 ? /[' ]/g : /[' ]|[.,](?=\d{3}$)/g, '');
-  return Number.parseFloat(plain.replace(',', '.')) * metresPerUnit;
+  const number = readDigits(digits).at(metresPerUnit === 1000 ? -1 : 0);
+  return number === undefined ? undefined : Number(number) * metresPerUnit;
 }

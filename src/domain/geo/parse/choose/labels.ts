@@ -7,16 +7,24 @@ const MAX_LABEL_CHARS = 40;
 const TIME_STAMP = /\[[\d\s.,:/apm-]{4,30}\]/gi;
 /** ` (nest)` */
 const REMARK = /^ ?\((?<remark>[^()\n]*[a-z]{2}[^()\n]*)\)/i;
+/**
+ * All up to the last sentence, bracket, caption, time or length that words still follow. A
+ * one-line field turns line breaks into spaces, so these are all that is left of them.
+ */
+const EARLIER_CLAUSES = /^.*(?:[a-z]{4}[.!?]|[:;)\]]|\d:\d\d|\d k?m\b) (?=.*[a-z]{2})/i;
 const PUNCTUATION = String.raw`[\s.,;:!?=/|·•()[\]<>"'*-]`;
 const LOOSE_ENDS = new RegExp(`^${PUNCTUATION}+|${PUNCTUATION}+$`, 'g');
 
 /** The words of `text` that can name a place, cut to those nearest to it. */
 export function toLabel(text: string, keep: 'first' | 'last'): string | null {
   const near = keep === 'first' ? text.slice(0, 200) : text.slice(-200);
-  const words = [TIME_STAMP, ACCURACY, SYSTEM_NAME]
+  const line = [TIME_STAMP, ACCURACY, SYSTEM_NAME]
     .reduce((rest, noise) => rest.replace(noise, ' '), near)
-    .replace(/\s+/g, ' ')
-    .replace(LOOSE_ENDS, '');
+    .replace(/\s+/g, ' ');
+  const words = (keep === 'last' ? line.replace(EARLIER_CLAUSES, '') : line).replace(
+    LOOSE_ENDS,
+    '',
+  );
   // By code points, so that no emoji is halved.
   const characters = [...words];
   if (characters.length <= MAX_LABEL_CHARS) return words || null;
