@@ -90,6 +90,6 @@ test('the browser’s Back button loses nothing that was typed', async ({ user, 
   await user.open();
   await user.toBearingStep(undefined, '123');
   await page.goBack();
-  await user.tap('Resume');
+  await user.tap(/^Unnamed, /, 'Add a distance');
   await expect(user.field('Azimuth')).toHaveValue('123');
 });

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 
-import { Answer, Button } from '@/components/ui';
+import { Button } from '@/components/ui';
 import { bearingShapes } from '@/domain/map/shapes';
 
 import type { StepProps } from '../draft/draft.types';
@@ -15,12 +15,17 @@ import { AwayNotice, DeclinationNotice } from './ObserverNotices';
 import { StepPage } from './StepPage';
 
 export function BearingStep(props: StepProps) {
-  const { draft, entry, outcome, obstacle, send } = props;
+  const { draft, entry, outcome, send } = props;
   const { bearings, located } = outcome;
   const { place, reading } = entry;
   const distanceField = useRef<TextInput>(null);
   const isSingle = draft.entries.length === 1;
   const needsDistance = isSingle && !entry.distance && !entry.typing.distance?.text;
+  // Someone who typed or pinned one position may well be working from notes, at a desk.
+  const asksForPlace = !isSingle && !place && bearings.at(-1)?.place.source !== 'gps';
+  const changePosition = (
+    <Button label="Change position" onPress={() => send({ type: 'revise', step: 'observer' })} />
+  );
 
   return (
     <StepPage
@@ -33,6 +38,7 @@ export function BearingStep(props: StepProps) {
       {place && <PlaceNotice place={place} />}
       <DeclinationNotice entry={entry} />
       {!isSingle && !reading && <WhereToWalk {...props} />}
+      {asksForPlace && changePosition}
       <AzimuthInput {...props} onLocked={() => needsDistance && distanceField.current?.focus()} />
       {!isSingle && <CrossingResult {...props} />}
       <DistanceInput {...props} autoFocus={needsDistance && reading !== null} ref={distanceField} />
@@ -43,8 +49,7 @@ export function BearingStep(props: StepProps) {
         />
       )}
       {place ? <PlaceSummary place={place} title="Observer" /> : <FixNotice />}
-      {obstacle?.field === 'position' && <Answer title={obstacle.error} tone="coral" />}
-      <Button label="Change position" onPress={() => send({ type: 'revise', step: 'observer' })} />
+      {!asksForPlace && changePosition}
     </StepPage>
   );
 }

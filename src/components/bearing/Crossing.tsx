@@ -1,8 +1,9 @@
-import { Answer, Notice, Txt } from '@/components/ui';
+import { Answer, Notice } from '@/components/ui';
 import { walkAdvice } from '@/domain/bearing/advice';
-import type { Bearing } from '@/domain/bearing/bearing.types';
+import type { Bearing, Fix } from '@/domain/bearing/bearing.types';
 import { describeMiss } from '@/domain/bearing/describe';
 import { isVague } from '@/domain/bearing/locate';
+import { areApart } from '@/domain/bearing/place';
 import { azimuthFieldOf } from '@/domain/draft/entry';
 import { courseBetween, formatMetres, formatRadius, formatWind } from '@/domain/geo';
 import { useGps } from '@/hooks/useSensors';
@@ -12,30 +13,22 @@ import { useSettings } from '@/store/settingsStore';
 import type { StepProps } from '../draft/draft.types';
 import { NOT_FOUND_YET } from './TargetReadout';
 
-function Walked({ from }: { from: Bearing }) {
-  const { fix } = useGps();
-  if (!fix?.sinceWake) return null;
+function describeWalk(from: Bearing, fix: Fix | null): string {
+  if (!fix?.sinceWake) return 'Where to walk';
   const { distanceM, azimuthDeg } = courseBetween(from.place, fix);
-  const metres = Math.round(distanceM);
-  return (
-    <Txt variant="strong">
-      {metres === 0
-        ? 'You are at bearing 1.'
-        : `You are ${formatMetres(metres)} ${formatWind(azimuthDeg)} of bearing 1.`}
-    </Txt>
-  );
+  return areApart(from.place, fix)
+    ? `You are ${formatMetres(Math.round(distanceM))} ${formatWind(azimuthDeg)} of bearing 1`
+    : 'You are still at bearing 1';
 }
 
 /** Before another bearing is taken. A target that is already crossed needs no advice. */
 export function WhereToWalk({ outcome: { bearings, located } }: StepProps) {
+  const { fix } = useGps();
   const [lead] = bearings;
-  if (!lead || (bearings.length > 1 && 'target' in located)) return null;
+  const isCrossed = bearings.length > 1 && 'target' in located && !isVague(bearings, located);
+  if (!lead || isCrossed) return null;
   const { text, isWorthIt } = walkAdvice(lead);
-  return (
-    <Notice title={text} tone={isWorthIt ? 'blue' : 'amber'}>
-      <Walked from={lead} />
-    </Notice>
-  );
+  return <Notice text={text} title={describeWalk(lead, fix)} tone={isWorthIt ? 'blue' : 'amber'} />;
 }
 
 /** What the bearing that is being entered does to the target. */
@@ -51,7 +44,9 @@ export function CrossingResult({ entry, outcome: { bearings, located } }: StepPr
 
   const miss = describeMiss(bearing, index, located);
   const metres = Math.round(courseBetween(bearing.place, located.target).distanceM);
-  const doubt = isVague(bearings, located) ? NOT_FOUND_YET : miss?.warning;
+  const doubt = isVague(bearings, located)
+    ? `${NOT_FOUND_YET} ${walkAdvice(lead).text}`
+    : miss?.warning;
   return (
     <Notice
       text={doubt ?? `From ${bearings.length} bearings`}

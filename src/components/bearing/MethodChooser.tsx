@@ -20,7 +20,7 @@ const METHODS: { source: DistanceSource; icon: IconName; text: string }[] = [
     text: `A rangefinder reading or a given figure. ± ${ASSUMED.measuredFraction * 100} %.`,
   },
   { source: 'map', icon: 'map-outline', text: 'Slide the target along the bearing.' },
-  { source: 'cross', icon: 'git-merge-outline', text: 'Walk aside and add a bearing from there.' },
+  { source: 'cross', icon: 'walk-outline', text: 'Walk aside and add a bearing from there.' },
 ];
 
 type MethodChooserProps = {

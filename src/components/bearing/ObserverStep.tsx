@@ -20,10 +20,10 @@ export function ObserverStep(props: StepProps) {
       obstacle={null}
       title={isQuick ? 'Position' : 'Observer position'}
     >
-      {entry.reading?.source === 'compass' && entry.placeRule === 'frozen' && !entry.place && (
+      {entry.reading && entry.placeRule === 'frozen' && !entry.place && (
         <Notice
           text="There was no GPS fix then. Say where you stood, or tap GPS if you are still there."
-          title={`Bearing locked at ${text}° ${north}`}
+          title={`Bearing ${entry.reading.source === 'compass' ? 'locked at' : 'of'} ${text}° ${north}`}
           tone="green"
         />
       )}

@@ -55,7 +55,7 @@ export function OpenActions({ draft, onOpen }: OpenActionsProps) {
       )}
       {canAddBearing(draft) && (
         <Button
-          icon="git-merge-outline"
+          icon="add"
           label="Add a bearing"
           onPress={() => onOpen(() => resumeWithBearing(id))}
         />

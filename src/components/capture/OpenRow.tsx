@@ -29,7 +29,7 @@ export function OpenRow({ draft, onPress, onAddBearing }: OpenRowProps) {
       </Touch>
       {canAddBearing(draft) && (
         <RoundButton
-          icon="git-merge-outline"
+          icon="add"
           name={`Add a bearing to ${name}`}
           onPress={() => onAddBearing(draft.id)}
         />

@@ -17,13 +17,13 @@ export function MoreBearings({ record }: RecordProps) {
       <Cluster>
         {record.bearings.length < LIMITS.bearings && (
           <Button
-            icon="git-merge-outline"
+            icon="add"
             label="Add a bearing"
             onPress={() => openDraft(() => resumeWithBearing(startEdit(record)))}
           />
         )}
         <Button
-          icon="add"
+          icon="repeat"
           label="Another from here"
           // In place of this page, or a morning in a hide would take as many steps back.
           onPress={() => openDraft(() => startBearingFrom(latest.place), router.replace)}

@@ -1,18 +1,18 @@
 import {
   clamp,
   courseBetween,
-  formatAzimuth,
   formatRoughMetres,
   formatWind,
   locateTarget,
   projectTarget,
   toRad,
   uncertaintyParts,
+  wrap360,
   type LocatedTarget,
 } from '../geo';
 import { trueAzimuth } from './azimuth';
 import type { Bearing } from './bearing.types';
-import { locate, ownDistance, rayOf } from './locate';
+import { isVague, locate, ownDistance, rayOf } from './locate';
 import { accuracyOf } from './place';
 
 /** Stands in, and is named, where nothing says how far the target is. */
@@ -42,7 +42,7 @@ export function walkAdvice(bearing: Bearing): { text: string; isWorthIt: boolean
   const { walkM, isWorthIt } = planWalk(bearing);
   const side = (turnDeg: number) => {
     const deg = trueAzimuth(bearing.azimuth) + turnDeg;
-    return `${formatWind(deg)} (${formatAzimuth(deg)})`;
+    return `${formatWind(deg)} (${Math.round(wrap360(deg)) % 360}°)`;
   };
   const walk = ownDistance(bearing)
     ? 'Walk'
@@ -53,11 +53,12 @@ export function walkAdvice(bearing: Bearing): { text: string; isWorthIt: boolean
 }
 
 /** What a radius mostly comes from, and what would shrink it. */
-export function radiusAdvice(bearings: Bearing[], { outliers }: LocatedTarget): string {
+export function radiusAdvice(bearings: Bearing[], located: LocatedTarget): string {
   const [bearing] = bearings;
   const distance = bearing && ownDistance(bearing);
+  if (bearing && bearings.length > 1 && isVague(bearings, located)) return walkAdvice(bearing).text;
   if (bearings.length > 1 || !distance)
-    return `The ± comes from ${bearings.length - outliers.length} bearings. Getting closer would shrink it.`;
+    return `The ± comes from ${bearings.length - located.outliers.length} bearings. Getting closer would shrink it.`;
 
   const parts = uncertaintyParts({
     ...rayOf(bearing),

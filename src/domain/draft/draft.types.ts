@@ -110,6 +110,8 @@ export type DraftEvent =
   | { type: 'enterAt'; step?: Step; entryId?: string }
   | { type: 'addBearing'; entryId: string }
   | { type: 'removeBearing'; entryId: string }
+  /** The user wants to come back to it, even if nothing is entered yet. */
+  | { type: 'keep' }
   | { type: 'fillForm'; change: Partial<FormText> }
   | { type: 'addMedia'; item: MediaItem }
   | { type: 'removeMedia' | 'restoreMedia'; mediaId: string }

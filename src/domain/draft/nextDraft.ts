@@ -12,8 +12,10 @@ const changeEntry = (draft: Draft, id: string, change: (entry: Entry) => Entry):
 });
 
 function next(draft: Draft, world: World): Draft {
-  if (draft.step === 'form' || obstacleOf(draft, world.fix !== null, outcomeOf(draft)))
-    return draft;
+  const obstacle = obstacleOf(draft, world.fix !== null, outcomeOf(draft));
+  // A bearing that was taken with no fix gets its position step afterwards.
+  if (draft.step === 'bearing' && obstacle?.field === 'position') return goOn(draft, 'observer');
+  if (draft.step === 'form' || obstacle) return draft;
   if (draft.step === 'result') return goOn(draft, 'form');
   // By way of the bearing, so that a distance that was accepted stays when the user goes back.
   if (draft.step !== 'observer') return goOn(goOn(draft, 'bearing'), 'result');
@@ -28,11 +30,10 @@ function next(draft: Draft, world: World): Draft {
 export const canAddBearing = ({ type, entries }: Draft) =>
   type === 'bearing' && entries.filter((entry) => entry.reading).length < LIMITS.bearings;
 
-/** It aims from where the user stands, so the position step is needed only if there is no fix. */
-function addBearing(draft: Draft, entryId: string, { fix }: World): Draft {
+function addBearing(draft: Draft, entryId: string): Draft {
   if (!canAddBearing(draft)) return draft;
   const entries = [...draft.entries, blankEntry(entryId)];
-  return goOn({ ...draft, entries }, fix ? 'bearing' : 'observer', entryId);
+  return goOn({ ...draft, entries }, 'bearing', entryId);
 }
 
 function removeBearing(draft: Draft, entryId: string): Draft {
@@ -75,9 +76,11 @@ function apply(draft: Draft, event: DraftEvent, world: World): Draft {
     case 'enterAt':
       return arrive(draft, event.step ?? draft.step, event.entryId ?? draft.entryId, []);
     case 'addBearing':
-      return addBearing(draft, event.entryId, world);
+      return addBearing(draft, event.entryId);
     case 'removeBearing':
       return removeBearing(draft, event.entryId);
+    case 'keep':
+      return { ...draft, isTouched: true };
     case 'fillForm':
       return { ...draft, form: { ...draft.form, ...event.change }, isTouched: true };
     case 'addMedia':
