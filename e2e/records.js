@@ -2,7 +2,7 @@ import initSqlJs from 'sql.js';
 
 import { MIGRATIONS } from '../src/data/migrations';
 import { bearingRow, observationRow } from '../src/data/rows';
-import { projectTarget } from '../src/domain/geo';
+import { azimuthDigits, courseBetween, projectTarget, roundAzimuth } from '../src/domain/geo';
 import { stampOf } from '../src/domain/observation/time';
 import { aRecord, BERN } from '../src/tests/support/factories';
 import { uniforms } from '../src/tests/support/random';
@@ -14,7 +14,7 @@ const TEN_YEARS_MS = 10 * 365 * 86_400_000;
 const DRAWS_PER_RECORD = 16;
 
 /**
- * Ten years up to today, oldest first: 60 % bearings, a few common subjects and many rare ones, and
+ * Ten years up to today, oldest first: 60 % bearing records, one in twenty with three bearings, a few common subjects and many rare ones, and
  * sites near home, across the country and abroad. `mediaOf` gives a record's files as `[kind, bytes]`.
  */
 export function variedRecords(count, mediaOf = () => []) {
@@ -27,6 +27,16 @@ export function variedRecords(count, mediaOf = () => []) {
   const startMs = Date.now() - TEN_YEARS_MS;
 
   return Array.from({ length: count }, (_, index) => {
+    const at = near(skewed(sites), 400);
+    const [azimuthDeg, distanceM] = [random() * 359, 20 + Math.floor(random() ** 2 * 2000)];
+    const target = projectTarget(at, azimuthDeg, distanceM);
+    const more = Array.from({ length: index % 20 === 7 ? 2 : 0 }, (_, number) => {
+      const side = projectTarget(target, azimuthDeg + 100 * (number + 1), distanceM);
+      return {
+        at: side,
+        azimuth: azimuthDigits(roundAzimuth(courseBetween(side, target).azimuthDeg)),
+      };
+    });
     const record = aRecord(
       {
         subject: `${skewed(TRAITS)} ${skewed(KINDS)}${random() < 0.2 ? ` ${index % 7}` : ''}`,
@@ -34,12 +44,9 @@ export function variedRecords(count, mediaOf = () => []) {
         notes: NOTE.repeat(Math.floor(random() ** 3 * 6)),
         observedAt: stampOf(startMs + (TEN_YEARS_MS * (index + random())) / (count + 1)),
       },
-      {
-        type: random() < 0.6 ? 'bearing' : 'quick',
-        at: near(skewed(sites), 400),
-        azimuth: (random() * 359).toFixed(1),
-        distance: String(20 + Math.floor(random() ** 2 * 2000)),
-      },
+      random() < 0.6
+        ? { at, azimuth: azimuthDeg.toFixed(1), distance: String(distanceM), more }
+        : { at, type: 'quick' },
     );
     const media = mediaOf(random()).map(([kind, sizeBytes], number) => ({
       id: `${record.id}-${number}`,
