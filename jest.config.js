@@ -1,5 +1,5 @@
 const TRANSFORMED =
-  'react-native|@react-native|expo|@expo|standard-navigation|@shopify|nanoid|p-limit|yocto-queue|supercluster|kdbush';
+  'react-native|@react-native|expo|@expo|standard-navigation|@shopify|nanoid|p-limit|yocto-queue';
 
 process.env.TZ = 'Europe/Zurich';
 
@@ -7,6 +7,7 @@ const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED})`,
+    '/node_modules/expo-router/build/',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
@@ -25,6 +26,7 @@ const onPhone = (platform) => ({
 module.exports = {
   // The first render compiles the whole app.
   testTimeout: 180_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...shared,

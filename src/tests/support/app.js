@@ -1,5 +1,14 @@
 import { restartProcess } from './process';
 
+const MAP_LAYOUT = { nativeEvent: { layout: { width: 360, height: 400 } } };
+
+/** Walks the plain tree, since a query after every step would take an eighth of a test's time. */
+function shownMaps(node) {
+  if (Array.isArray(node)) return node.flatMap(shownMaps);
+  if (!node?.props || node.props['aria-hidden']) return [];
+  return node.props.testID === 'map' ? [node] : shownMaps(node.children);
+}
+
 /** Launches the real routes, and returns a user who works them by their accessible names. */
 export async function launchApp(initialUrl = '/') {
   restartProcess();
@@ -26,8 +35,8 @@ export async function launchApp(initialUrl = '/') {
       await act(async () => void action());
       await act(() => jest.advanceTimersByTimeAsync(ms));
       for (let round = 0; round < 3; round++) {
-        for (const map of user.screen.queryAllByTestId('map'))
-          fireEvent(map, 'layout', { nativeEvent: { layout: { width: 360, height: 400 } } });
+        for (const map of shownMaps(user.screen.toJSON()))
+          act(() => void map.props.onLayout(MAP_LAYOUT));
         await act(() => jest.advanceTimersByTimeAsync(10));
       }
     },

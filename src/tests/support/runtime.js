@@ -9,11 +9,27 @@ const lastsOneLaunch = (file) => isOurs(file) || /node_modules[\\/]expo-(router|
 const standInFactories = new WeakSet();
 const scripts = new Map();
 
+/** Jest searches the disk anew at every `require` of an aliased name, such as `@/…` or `react-native`. */
+function rememberAliases(resolver) {
+  if (Object.hasOwn(resolver, 'resolveStubModuleName')) return;
+  const resolve = resolver.resolveStubModuleName.bind(resolver);
+  const files = new Map();
+  resolver.resolveStubModuleName = (from, name) => {
+    if (!files.has(name)) files.set(name, resolve(from, name));
+    return files.get(name);
+  };
+}
+
 /**
  * Jest's module loader, but `jest.resetModules()` renews only the app and the stand-ins. The libraries
  * stay loaded for the whole test file: evaluating them again would take most of each launch.
  */
 module.exports = class extends Runtime {
+  constructor(config, environment, resolver, ...rest) {
+    rememberAliases(resolver);
+    super(config, environment, resolver, ...rest);
+  }
+
   setMock(from, moduleName, factory, options) {
     if (isOurs(from)) standInFactories.add(factory);
     super.setMock(from, moduleName, factory, options);

@@ -4,6 +4,8 @@ const { newPhone } = require('./phone');
 
 // The harness closes the app itself, since a test may launch it several times.
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+// Babel writes this into what it compiles, and the router runs as it is published.
+process.env.EXPO_OS = require('react-native').Platform.OS;
 
 jest.mock('../../../node_modules/expo-sqlite/build/ExpoSQLite', () => require('./standIns/sqlite'));
 jest.mock('../../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
@@ -72,7 +74,8 @@ jest.mock('@react-native-community/netinfo', () => {
   };
 });
 
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => require('./standIns/reanimated'));
+jest.mock('react-native-reanimated/mock', () => require('./standIns/reanimated'));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 360, height });
   return {
