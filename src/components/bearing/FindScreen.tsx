@@ -35,6 +35,7 @@ export function FindScreen({ record }: RecordProps) {
   const bearing = bearings[chosenIndex];
   const look = goal === 'observer' ? bearing : undefined;
   const observer = observerName(chosenIndex, bearings.length);
+  const goalName = look ? observer : bearing ? 'Target' : 'Position';
   const canLocate = access !== 'denied' && access !== 'off';
 
   return (
@@ -78,8 +79,8 @@ export function FindScreen({ record }: RecordProps) {
           silenceAdvice="Follow the true bearing with a map or a hand compass."
         />
       )}
-      <Panel>
-        <Coordinates of={look ? observer : 'Target'} point={look?.place ?? target} withMinutes />
+      <Panel title={goalName}>
+        <Coordinates of={goalName} point={look?.place ?? target} withMinutes />
       </Panel>
       <Reminders record={record} />
     </Page>

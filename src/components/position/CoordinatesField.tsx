@@ -26,7 +26,7 @@ function ReadingNotes({ reading }: { reading: TextPlace }) {
     <>
       {reading.isMapCentre && (
         <Notice
-          text={`Going by its zoom, that is good to ${formatRadius(reading.precisionM)}. For an exact place, drop a pin in that map and share the pin.`}
+          text={`It counts as ${formatRadius(reading.precisionM)}. For an exact place, drop a pin in that map and share the pin.`}
           title="This link marks no place: this is the middle of a map"
         />
       )}

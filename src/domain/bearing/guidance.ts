@@ -52,6 +52,6 @@ export function guidance(fix: Fix, nowMs: number, target: LatLon, look?: Bearing
   return {
     figure,
     azimuthDeg: trueAzimuth(look.azimuth),
-    line: `You are there. Look ${describeSight(look, target)}.`,
+    line: `You are there.\nLook ${describeSight(look, target)}.`,
   };
 }

@@ -63,6 +63,8 @@ test.each([
     'Nest 46. 75832, 7. 62815',
     '46.75832, 7.62815, 560',
     '46.75832 N 7.62815',
+    'Rohrdommel bei 46.75832, 7.62815 s. Karte',
+    '46° 45′ 30″ N, 7° 37′ 41″ O; CH1903: 614479 / 178588',
     'Nest: N 46 45.499 / 7.62815 E',
     'Nest lat: 46.75832 lon: 7.62815',
     'https://share.here.com/l/46.75832,7.62815,Nest',
@@ -123,6 +125,8 @@ test.each([
   ...at({ lat: 48.857, lon: 2.352 }, ['Paris: 48.857, 2.352']),
 ])('%j is one marked place', (text, point) => {
   expect(offered(text)).toEqual([near(point)]);
+  // A one-line field turns line breaks into spaces.
+  expect(offered(text.replace(/\n/g, ' '))).toEqual([near(point)]);
   expect(parsePosition(text).isMapCentre).toBe(false);
 });
 
@@ -215,6 +219,9 @@ test.each([
   ['https://www.openstreetmap.org/directions?route=46.948,7.4474;#map=11/46.85/7.53', /route/],
   ['https://maps.apple.com/?saddr=46.948,7.4474&daddr=Thun&ll=46.85,7.53', /route/],
   ['https://maps.apple.com/?q=Pizza&sll=46.85,7.53', /holds no coordinates/],
+  ['geo:95,7', /latitude is out of range/],
+  ["395'224, 5'179'219 (zone 32T)", /UTM/],
+  ['32tls9522479219', /MGRS/],
   ['geo:0,0', /holds no coordinates/],
   ['Nest: 32T E 395224 N 5179219', /UTM/],
   ['32T 395224mE 5179219mN', /UTM/],

@@ -12,7 +12,7 @@ const REMARK = /^ ?\((?<remark>[^()\n]*[a-z]{2}[^()\n]*)\)/i;
  * one-line field turns line breaks into spaces, so these are all that is left of them.
  */
 const EARLIER_CLAUSES = /^.*(?:[a-z]{4}[.!?]|[:;)\]]|\d:\d\d|\d k?m\b) (?=.*[a-z]{2})/i;
-const PUNCTUATION = String.raw`[\s.,;:!?=/|·•()[\]<>"'*-]`;
+const PUNCTUATION = String.raw`[\s.,;:!?=/|·•()[\]<>"'°&*-]`;
 const LOOSE_ENDS = new RegExp(`^${PUNCTUATION}+|${PUNCTUATION}+$`, 'g');
 
 /** The words of `text` that can name a place, cut to those nearest to it. */
@@ -25,6 +25,7 @@ export function toLabel(text: string, keep: 'first' | 'last'): string | null {
     LOOSE_ENDS,
     '',
   );
+  if (!/\D\D/.test(words) && /\d/.test(words)) return null;
   // By code points, so that no emoji is halved.
   const characters = [...words];
   if (characters.length <= MAX_LABEL_CHARS) return words || null;

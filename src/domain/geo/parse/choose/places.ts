@@ -5,7 +5,8 @@ import { statedAccuracy } from './accuracy';
 import { labelsOf, toLabel } from './labels';
 
 /** One reading of one candidate, with what the text around it says. */
-type Mention = Omit<Candidate, 'points' | 'label' | 'accuracyM'> & {
+type Mention = {
+  candidate: Candidate;
   value: LatLon;
   label: string | null;
   accuracy: ReturnType<typeof statedAccuracy>;
@@ -24,12 +25,12 @@ function mentionsOf(text: string, candidates: Candidate[]): Mention[] {
     const accuracy =
       candidate.accuracyM ?? statedAccuracy(restOfParagraph) ?? statedAccuracy(leadIn);
     const label = labels[index] ?? toLabel(candidate.label ?? '', 'first');
-    return candidate.points.map((value) => ({ ...candidate, value, label, accuracy }));
+    return candidate.points.map((value) => ({ candidate, value, label, accuracy }));
   });
 }
 
 /** How far apart two mentions of one place can be. Digits may have been cut off, on both axes. */
-function toleranceM(a: Mention, b: Mention): number {
+function toleranceM(a: Candidate, b: Candidate): number {
   const isWrittenAlike = a.notation === b.notation && a.isMapCentre === b.isMapCentre;
   if (isWrittenAlike || a.start === b.start) return 0.1;
   const precisionM = Math.max(a.precisionM, b.precisionM);
@@ -43,7 +44,9 @@ function groupByPlace(mentions: Mention[]): Group[] {
   for (const mention of mentions) {
     const apartM = (other: Mention) => courseBetween(other.value, mention.value).distanceM;
     const [nearest] = groups
-      .filter((group) => group.every((other) => apartM(other) <= toleranceM(other, mention)))
+      .filter((group) =>
+        group.every((other) => apartM(other) <= toleranceM(other.candidate, mention.candidate)),
+      )
       .sort((a, b) => apartM(a[0]) - apartM(b[0]));
     if (nearest) nearest.push(mention);
     else groups.push([mention]);
@@ -51,24 +54,33 @@ function groupByPlace(mentions: Mention[]): Group[] {
   return groups;
 }
 
+/** Where another mention bears out one reading of a candidate, its other readings are wrong. */
+function withoutDisproved(groups: Group[]): Group[] {
+  const borneOut = groups.filter((group) => group.length > 1).flat();
+  return groups.filter(
+    ([mention, another]) =>
+      another || !borneOut.some(({ candidate }) => candidate === mention.candidate),
+  );
+}
+
 function toPlace(group: Group): TextPlace {
   // A later mention has to be clearly finer, or a rounded conversion would replace its source.
   const finest = group.reduce((best, next) =>
-    next.precisionM < best.precisionM / 2 ? next : best,
+    next.candidate.precisionM < best.candidate.precisionM / 2 ? next : best,
   );
   const stated = group
     .map(({ accuracy }) => accuracy)
     .filter((accuracy) => typeof accuracy === 'number');
   return {
     value: finest.value,
-    system: finest.system,
-    precisionM: Math.max(finest.precisionM, ...stated),
+    system: finest.candidate.system,
+    precisionM: Math.max(finest.candidate.precisionM, ...stated),
     isAccuracyUnknown: stated.length === 0 && group.some(({ accuracy }) => accuracy === 'unknown'),
-    isMapCentre: finest.isMapCentre ?? false,
+    isMapCentre: finest.candidate.isMapCentre ?? false,
     label: group.find(({ label }) => label)?.label ?? null,
   };
 }
 
 /** The different places that the candidates mean, in the order of the text. */
 export const placesOf = (text: string, candidates: Candidate[]): TextPlace[] =>
-  groupByPlace(mentionsOf(text, candidates)).map(toPlace);
+  withoutDisproved(groupByPlace(mentionsOf(text, candidates))).map(toPlace);

@@ -1,5 +1,5 @@
 import type { Refusal } from '../../geo.types';
-import type { Candidate, Findings, Reading, Span } from '../parse.types';
+import type { Candidate, Findings, Span } from '../parse.types';
 import { readPosition } from '../read/readPosition';
 import { takeApart, type Getter, type Link } from './linkParts';
 import { SITES, type Site } from './sites';
@@ -28,11 +28,14 @@ const NO_DESTINATION = {
 
 type LinkPlace = Omit<Candidate, keyof Span>;
 
-function firstReading(link: Link, site: Site, getters: Getter[] = []): Reading | undefined {
-  return getters
-    .map((getter) => readPosition(getter(link) ?? '', site.order ?? 'latitudeFirst'))
-    .find((result) => result !== null && 'points' in result);
-}
+const readAll = (link: Link, site: Site, getters: Getter[] = []) =>
+  getters
+    .flatMap((getter) => getter(link) ?? [])
+    .map((text) => readPosition(text, site.order ?? 'latitudeFirst'))
+    .filter((result) => result !== null);
+
+const firstReading = (link: Link, site: Site, getters?: Getter[]) =>
+  readAll(link, site, getters).find((result) => 'points' in result);
 
 function readLink(link: Link, site: Site): LinkPlace[] | Refusal {
   const error = site.refusal?.(link);
@@ -51,7 +54,10 @@ function readLink(link: Link, site: Site): LinkPlace[] | Refusal {
   }
 
   const centre = firstReading(link, site, site.centres);
-  if (!centre) return NO_COORDINATES;
+  if (!centre) {
+    const faults = readAll(link, site, site.markers).filter((result) => 'error' in result);
+    return faults[0] ?? NO_COORDINATES;
+  }
   const metresPerPx = site.metresPerPx?.(link, centre.points[0]?.lat ?? 0) ?? USUAL_METRES_PER_PX;
   const precisionM = Math.max(centre.precisionM, CENTRE_PX * metresPerPx);
   return [{ ...centre, precisionM, isMapCentre: true }];

@@ -60,8 +60,8 @@ const WIDE_GAP = String.raw`"?(?:\s?[,;/|·•&-]\s?"?| (?:and|und|et) |\s)?`;
 const START = String.raw`(?<![${LETTERS}\d]|\d[.:']|\d° ?|(?<![${LETTERS}\d])-(?=\d))`;
 /** Nor before the seconds that belong to its minutes. */
 const END = String.raw`(?![${LETTERS}\d]|[.:']\d|'? ?\d{1,2}(?:[.,]\d+)?")`;
-/** `0.1234, 0.5678 kg` */
-const NO_UNIT = `(?! ?(?:%|°[cf]|${word('[kcm]?m|[km]?g|k?hz|ha|m?s|h|chf|eur')}))`;
+/** `0.1234, 0.5678 kg`. Nothing is measured to five decimals. */
+const NO_UNIT = `(?!(?<!\\d{5}) ?(?:%|°[cf]|${word('[kcm]?m|[km]?g|k?hz|ha|m?s|h|chf|eur')}))`;
 
 /** Two halves of the same shape, so that a count or a time beside one is not taken for its end. */
 function pairOf(halves: string[], gap: string, end = END): RegExp {

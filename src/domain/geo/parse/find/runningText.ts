@@ -35,8 +35,8 @@ function allMatches(text: string, pattern: RegExp): Span[] {
 function withLoneHemisphere(reading: Reading, before: string, pair: string, after: string) {
   const [letter = ''] = LETTER_BEFORE.exec(before) ?? [];
   const [hemisphere = ''] = HEMISPHERE_AFTER.exec(after) ?? [];
-  // In lower case, `e` and `o` are Italian words, and `est` is a French one.
-  const suffix = /^ ?(?:[eo]|est)$/.test(hemisphere) ? '' : hemisphere;
+  // In lower case, `e`, `o`, `est` and `s.` are words of their own.
+  const suffix = /^ ?(?:[nseo]|est)$/.test(hemisphere) ? '' : hemisphere;
   const lettered = letter || suffix ? readPosition(letter + pair + suffix, 'unknown') : null;
   return lettered && 'points' in lettered
     ? { ...reading, points: distinctPoints([...reading.points, ...lettered.points]) }

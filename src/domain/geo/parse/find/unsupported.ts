@@ -15,9 +15,17 @@ const UNSUPPORTED: { name: string; pattern: RegExp }[] = [
     ),
   },
   {
+    name: 'UTM is',
+    // 395'224, 5'179'219: no Swiss northing is that large.
+    pattern: /(?<![\d.'])[1-8]\d\d'?\d{3}(?:\.\d+)?[ ,/]+[3-9]'?\d{3}'?\d{3}(?!\d)/g,
+  },
+  {
     name: 'MGRS (UTM squares) is',
-    // 32TLS9522479219, 32T LS 95224 79219. In capitals only: `6 Jan 2027` has the same shape.
-    pattern: new RegExp(String.raw`${ZONE} ?[A-Z]{2} ?(?:\d{4,10}|\d{3} \d{3})\b`, 'g'),
+    // 32TLS9522479219, 32T LS 95224 79219. With spaces only in capitals: `6 Jan 2027` is alike.
+    pattern: new RegExp(
+      String.raw`${ZONE} ?[A-Z]{2} ?(?:\d{4,10}|\d{3} \d{3})\b|\b\d\d[a-z]{3}\d{6,10}\b`,
+      'g',
+    ),
   },
   {
     name: 'A plus code is',
