@@ -8,7 +8,8 @@ import {
 } from '@/data/repositories/listing';
 import { readLastBearing, readRecord } from '@/data/repositories/records';
 import { readStatistics } from '@/data/repositories/statistics';
-import type { ObservationFilter, ObservationSummary } from '@/domain/observation/observation.types';
+import type { ObservationFilter } from '@/domain/observation/observation.types';
+import type { ObservationSummary } from '@/domain/observation/summary';
 import { useRecordsStore } from '@/store/recordsStore';
 
 import { useLoaded } from './useLoaded';

@@ -75,9 +75,7 @@ export function MapCanvas(props: MapCanvasProps) {
   return (
     <PaletteContext value={palette}>
       <View
-        onLayout={({ nativeEvent: { layout } }) =>
-          resize({ width: layout.width, height: layout.height })
-        }
+        onLayout={({ nativeEvent }) => resize(nativeEvent.layout)}
         style={[
           styles.canvas,
           height ? { height } : styles.filling,

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Page, RoundButton, Row, Stack } from '@/components/ui';
 import type { MapMarker, Viewport } from '@/domain/map/map.types';
@@ -67,7 +68,11 @@ function RecordsMap() {
   const isAllOutOfView = Boolean(index?.count) && scene?.countInView === 0;
   return (
     <Page
-      corner={<DateFilter onChange={onRange} range={range} />}
+      corner={
+        <View style={styles.dates}>
+          <DateFilter onChange={onRange} range={range} />
+        </View>
+      }
       scrolls={false}
       subtitle={
         index && `${countOf(index.count, 'observation')}${isAllOutOfView ? ', out of view' : ''}`
@@ -106,3 +111,5 @@ function RecordsMap() {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ dates: { maxWidth: '52%' } });

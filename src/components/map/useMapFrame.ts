@@ -31,12 +31,8 @@ export function useMapFrame(shown: LatLon[] | undefined) {
     setLocating({ shownFix: fix });
   }
 
-  const key = String(turn);
-  const frame: Frame | null = framing
-    ? { ...framing, key }
-    : shown
-      ? { points: shown, key, keepsFitting: true }
-      : null;
+  const asked = framing ?? (shown && { points: shown, keepsFitting: true });
+  const frame: Frame | null = asked ? { ...asked, key: String(turn), clearsButtons: true } : null;
 
   return {
     frame,

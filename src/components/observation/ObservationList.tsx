@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ObservationSummary } from '@/domain/observation/observation.types';
+import type { ObservationSummary } from '@/domain/observation/summary';
 import { space } from '@/theme';
 
 import { ObservationRow } from './ObservationRow';

@@ -1,13 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Badge, Icon, Row, Stack, Touch, Txt } from '@/components/ui';
-import type { RecordGlance } from '@/domain/observation/observation.types';
 import { countOf, TYPE_NAMES } from '@/domain/observation/record';
+import { describeSightLine, type ObservationSummary } from '@/domain/observation/summary';
 import { formatStamp } from '@/domain/observation/time';
 import { corner, space, usePalette } from '@/theme';
 
 type ObservationRowProps = {
-  row: RecordGlance;
+  row: ObservationSummary;
   /** Given only while selecting. */
   isSelected?: boolean;
   onPress(id: string): void;
@@ -17,11 +17,12 @@ export function ObservationRow({ row, isSelected, onPress }: ObservationRowProps
   const palette = usePalette();
   const tone = row.type === 'bearing' ? 'coral' : 'blue';
   const when = formatStamp(row.observedAt);
+  const sightLine = describeSightLine(row);
   const isSelecting = isSelected !== undefined;
   return (
     <Touch
       aria-checked={isSelected}
-      name={`${row.subject}, ${TYPE_NAMES[row.type]}, ${when}, count ${row.count}, ${countOf(row.mediaCount, 'media item')}`}
+      name={`${row.subject}, ${TYPE_NAMES[row.type]}, ${when}, count ${row.count}, ${countOf(row.mediaCount, 'media item')}${sightLine ? `, ${sightLine}` : ''}`}
       onPress={() => onPress(row.id)}
       role={isSelecting ? 'checkbox' : 'button'}
       style={[
@@ -29,18 +30,12 @@ export function ObservationRow({ row, isSelected, onPress }: ObservationRowProps
         { backgroundColor: palette.card, borderColor: isSelected ? palette.coral : palette.border },
       ]}
     >
-      {isSelecting ? (
-        <View style={styles.tile}>
-          <Icon
-            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-            size={28}
-            tone={isSelected ? 'coral' : 'outline'}
-          />
-        </View>
-      ) : (
-        <View style={[styles.tile, { backgroundColor: palette[`${tone}Tint`] }]}>
-          <Icon name={row.type === 'bearing' ? 'navigate' : 'flash'} tone={tone} />
-        </View>
+      {isSelecting && (
+        <Icon
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          size={28}
+          tone={isSelected ? 'coral' : 'outline'}
+        />
       )}
       <Stack gap="xs" grows>
         <Row gap="xs" spreads wraps>
@@ -49,6 +44,7 @@ export function ObservationRow({ row, isSelected, onPress }: ObservationRowProps
           </Txt>
           <Badge label={TYPE_NAMES[row.type]} tone={tone} />
         </Row>
+        {sightLine && <Txt>{sightLine}</Txt>}
         <Row gap="xs" wraps>
           <Txt tone="muted" variant="small">{`${when} · Count ${row.count}`}</Txt>
           {row.mediaCount > 0 && <Icon name="attach" size={16} tone="muted" />}
@@ -71,12 +67,5 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: space.md,
     padding: space.md,
-  },
-  tile: {
-    alignItems: 'center',
-    borderRadius: corner.md,
-    height: 40,
-    justifyContent: 'center',
-    width: 40,
   },
 });

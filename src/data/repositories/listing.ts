@@ -4,14 +4,15 @@ import {
   NO_FILTER,
   type DateRange,
   type ObservationFilter,
-  type ObservationSummary,
 } from '@/domain/observation/observation.types';
 import { searchKey } from '@/domain/observation/subject';
+import type { ObservationSummary } from '@/domain/observation/summary';
 
 import { IN_LIST, selectAll } from '../connection';
 
 const SUMMARY = `
-  SELECT seq, o.id, type, subject, count, observedAt, observedMs, targetLat, targetLon, observerLat, observerLon,
+  SELECT seq, o.id, type, subject, count, observedAt, observedMs, targetLat, targetLon,
+         uncertaintyRadiusM, observerLat, observerLon,
          (SELECT count(*) FROM media WHERE observationId = o.id) AS mediaCount
   FROM observations o LEFT JOIN bearings b ON b.id = bearingId`;
 const NEWEST_FIRST = 'ORDER BY observedMs DESC, seq DESC';
@@ -93,7 +94,7 @@ export async function readPoints(range: DateRange): Promise<RecordPoint[]> {
       `SELECT ${placesAsJson('targetLat', 'targetLon')} FROM observations ${sql}
        UNION ALL
        SELECT ${placesAsJson('observerLat', 'observerLon')}
-       FROM bearings b CROSS JOIN observations o ON o.bearingId = b.id`,
+       FROM bearings b CROSS JOIN observations o ON o.id = b.observationId`,
       params,
     )
   ).map(({ json }) => JSON.parse(json) as [seq: number, lat: number, lon: number][]);

@@ -75,13 +75,11 @@ export function zoomed(
 }
 
 /** The smallest pan that brings the point clear of the edges and the buttons. */
-export function keptClear(view: Viewport, point: LatLon): Camera {
+export function keptClear(view: Viewport, point: LatLon): Viewport {
   const { x, y } = toPixel(view, point);
-  return panned(
-    view,
-    clamp(x, CLEARANCE_PX, view.width - BUTTONS_PX.width - CLEARANCE_PX) - x,
-    clamp(y, CLEARANCE_PX, view.height - CLEARANCE_PX) - y,
-  );
+  const dx = clamp(x, CLEARANCE_PX, view.width - BUTTONS_PX.width - CLEARANCE_PX) - x;
+  const dy = clamp(y, CLEARANCE_PX, view.height - CLEARANCE_PX) - y;
+  return dx || dy ? { ...view, ...panned(view, dx, dy) } : view;
 }
 
 /** West and east are measured from the first point, so that a box can span the antimeridian. */

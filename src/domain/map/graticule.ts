@@ -1,4 +1,13 @@
-import { formatMetres, fromLv95, groupDigits, roundTo, toLv95, wrap180, type Lv95 } from '../geo';
+import {
+  formatDegrees,
+  formatMetres,
+  fromLv95,
+  groupDigits,
+  roundTo,
+  toLv95,
+  wrap180,
+  type Lv95,
+} from '../geo';
 import { LV95_AREA } from '../geo/lv95';
 import { boundsOf, metresPerPx, pxPerDegree, toPixel } from './camera';
 import type { Pixel, Viewport } from './map.types';
@@ -48,14 +57,12 @@ function lv95Lines(view: Viewport, centre: Lv95, step: number): GridLine[] {
 
 function degreeLines(view: Viewport): GridLine[] {
   const { west, east, south, north } = boundsOf(view);
-  const label = (deg: number, letters: string) =>
-    `${Math.abs(roundTo(deg, 7))}° ${letters[deg < 0 ? 1 : 0]}`;
   const scale = pxPerDegree(view.zoom);
   return [
     ...multiples(west, east, Math.min(90, roundStep(MIN_GAP_PX / scale))).map((lon): GridLine => {
       const x = view.width / 2 + (lon - view.lon) * scale;
       return {
-        label: label(wrap180(lon), 'EW'),
+        label: formatDegrees(wrap180(lon), 'lon', 7),
         axis: 'vertical',
         path: [
           { x, y: 0 },
@@ -67,7 +74,7 @@ function degreeLines(view: Viewport): GridLine[] {
       (lat): GridLine => {
         const { y } = toPixel(view, { lat, lon: view.lon });
         return {
-          label: label(lat, 'NS'),
+          label: formatDegrees(lat, 'lat', 7),
           axis: 'horizontal',
           path: [
             { x: 0, y },

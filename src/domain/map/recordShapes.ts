@@ -1,4 +1,5 @@
 import { countOf } from '../observation/record';
+import { toPoint } from './camera';
 import type { Group } from './grouping';
 import type { MapMarker, MapShapes, Viewport } from './map.types';
 import { layOutMarkers } from './markerLayout';
@@ -32,22 +33,22 @@ export function recordShapes(
       : [];
   }
 
-  const groupMarker = ({ first, members }: Group<RecordPoint>): MapMarker => ({
+  const groupMarker = ({ x, y, first, members }: Group<RecordPoint>): MapMarker => ({
     id: `group ${first.seq}`,
     kind: 'cluster',
-    at: first,
+    at: toPoint(view, { x, y }),
     name: countOf(members.length, 'observation'),
     seqs: members.map(({ seq }) => seq),
   });
 
   const observerMarkers = observers.map((group): MapMarker => {
-    const { record, observer, ordinal } = group.first;
+    const { record, ordinal } = group.first;
     const seqs = seqsSeenFrom(group);
     const subject = seqs.length === 1 ? names.get(record.seq)?.subject : undefined;
     return {
       id: `observer ${record.seq} ${ordinal}`,
       kind: 'observer',
-      at: observer,
+      at: toPoint(view, group),
       name: `Observer of ${subject ?? countOf(seqs.length, 'observation')}`,
       seqs,
     };

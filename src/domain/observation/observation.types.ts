@@ -31,19 +31,6 @@ export type Observation = {
 
 export type ObservationRecord = Observation & { bearings: Bearing[]; media: MediaItem[] };
 
-/** What a list row and a map marker need. */
-export type RecordGlance = Pick<
-  Observation,
-  'id' | 'type' | 'subject' | 'count' | 'observedAt' | 'targetLat' | 'targetLon'
-> & {
-  mediaCount: number;
-  observerLat: number | null;
-  observerLon: number | null;
-};
-
-/** With its place in the list's order. `seq` is the row's number in the database. */
-export type ObservationSummary = RecordGlance & { seq: number; observedMs: number };
-
 /** Local dates as `yyyy-MM-dd`, inclusive; empty for no bound. */
 export type DateRange = { from: string; to: string };
 export type ObservationFilter = DateRange & {

@@ -133,7 +133,7 @@ test('a point under the buttons is brought clear, and one in the open stays', ()
   const view = { ...BERN, zoom: 15, ...SIZE };
   const after = (pixel) => {
     const point = toPoint(view, pixel);
-    const { x, y } = toPixel({ ...view, ...keptClear(view, point) }, point);
+    const { x, y } = toPixel(keptClear(view, point), point);
     return [x, y].map(Math.round);
   };
   expect(after({ x: 300, y: 520 })).toEqual([248, 466]);

@@ -65,6 +65,25 @@ describe('the camera', () => {
     user.sees('2 observations, out of view');
   });
 
+  test('it moves just enough to show a selected marker that the buttons cover', async () => {
+    const user = await openMap(bearing('Kite', '90'));
+    const {
+      fireGestureHandler,
+      getByGestureTestId,
+    } = require('react-native-gesture-handler/jest-utils');
+    const fitted = user.spotOf('Kite');
+    await user.does(() =>
+      fireGestureHandler(getByGestureTestId('map-pan'), [
+        { translationX: 0 },
+        { translationX: 0 },
+        { translationX: 50 },
+      ]),
+    );
+    expect(user.spotOf('Kite')[0]).toBe(fitted[0] + 50);
+    await user.tap('Kite');
+    expect(user.spotOf('Kite')).toEqual(fitted);
+  });
+
   test('"Locate me" without permission keeps the view, and speaks of nothing else', async () => {
     phone.answers.location = 'denied';
     const user = await openMap(bearing('Kite', '90'));
@@ -101,6 +120,19 @@ test('two bearings from one hide have their lines and names, and the hide lists 
   user.sees('2 observations from here');
   await user.tap(/^Owl, /);
   user.sees('Find again');
+});
+
+test('a row gives the distance, direction and ±, and each bearing has its line', async () => {
+  const south = { at: projectTarget(projectTarget(BERN, 90, 500), 180, 400), azimuth: '0' };
+  const user = await openMap(
+    aRecord({ subject: 'Owl' }, { distance: '', more: [south] }),
+    aRecord({ subject: 'Kite' }, { at: FAR, azimuth: '310', distance: '450' }),
+    quick('Wren', projectTarget(FAR, 90, 900)),
+  );
+  expect(user.count('Observer of Owl')).toBe(2);
+  await user.tap('Observations');
+  user.sees(/^450 m at 310\.0° · ± \d+ m$/, /^500 m at 90\.0° · ± \d\d m$/);
+  expect(user.count(/^Wren, Quick, .* items$/)).toBe(1);
 });
 
 describe('filters', () => {
