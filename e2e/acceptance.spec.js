@@ -132,7 +132,14 @@ test('8. Export', async ({ user }) => {
   const zip = await user.createZip();
   expect(zip.name).toMatch(/^observations-\d{8}-\d{4}\.zip$/);
   const names = zip.records.map(({ id, media }) => `media/${id}/${media[0].fileName}`);
-  expect(zip.entries).toEqual(['observations.json', 'observations.csv', ...names]);
+  expect(zip.entries).toEqual([
+    'observations.json',
+    'observations.csv',
+    'bearings.csv',
+    'observations.gpx',
+    'manifest.json',
+    ...names,
+  ]);
   zip.records.forEach(({ subject }, index) =>
     expect(zip.read(names[index]).equals(fs.readFileSync(files[subject]))).toBe(true),
   );

@@ -179,6 +179,7 @@ export class User {
     const unzip = (...args) => execFileSync('unzip', args, { maxBuffer: 1e8 });
     unzip('-t', file);
     return {
+      file,
       name: download.suggestedFilename(),
       entries: unzip('-Z1', file).toString().trim().split('\n'),
       read: (entry) => unzip('-p', file, entry),

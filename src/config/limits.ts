@@ -21,4 +21,5 @@ export const LIMITS = {
   videoMinutes: 5,
   audioMinutes: 30,
   freeMegabytes: 100,
+  restoreRecords: 100_000,
 } as const;

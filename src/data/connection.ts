@@ -65,14 +65,28 @@ export const inTransaction = <T>(work: (db: Db) => Promise<T>) =>
 export const selectAll = <Row>(sql: string, params: SQLiteBindValue[] = []) =>
   withDb((db) => db.getAllAsync<Row>(sql, params));
 
-/** Inserts the row, or updates the one with its id. Column names come from the code, never from users. */
-export function upsert(db: Db, table: string, row: Record<string, SQLiteBindValue>) {
-  const columns = Object.keys(row);
+type Row = Record<string, SQLiteBindValue>;
+
+/**
+ * Inserts each row, or updates the one with its id. Column names come from the code, never from
+ * users. Values are bound, since SQLite's own reading of JSON may change a number's last digit.
+ */
+export function upsert(db: Db, table: string, ...rows: Row[]) {
+  const columns = Object.keys(rows[0] ?? {});
+  const slots = `(${columns.map(() => '?').join()})`;
   return db.runAsync(
-    `INSERT INTO ${table} (${columns.join()}) VALUES (${columns.map(() => '?').join()})
+    `INSERT INTO ${table} (${columns.join()}) VALUES ${rows.map(() => slots).join()}
      ON CONFLICT (id) DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join()}`,
-    Object.values(row),
+    rows.flatMap((row) => columns.map((column) => row[column] ?? null)),
   );
+}
+
+/** SQLite binds at most 32,766 values to a statement. */
+const ROWS_PER_STATEMENT = 500;
+
+export async function upsertAll(db: Db, table: string, rows: Row[]) {
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT)
+    await upsert(db, table, ...rows.slice(start, start + ROWS_PER_STATEMENT));
 }
 
 /** Follows a column, and takes a list of any length as one JSON parameter. */

@@ -14,15 +14,24 @@ export function useSelection() {
   );
   const { run, error } = useAction();
   const ids = selection?.revision === revision ? selection.ids : null;
-  const select = (next: Iterable<string>) => setSelection({ revision, ids: new Set(next) });
+  /** From the latest ids, since rows can be ticked, or selecting stopped, while "Select all" loads. */
+  const change = (next: (latest: ReadonlySet<string>) => string[]) =>
+    setSelection((latest) => latest && { ...latest, ids: new Set(next(latest.ids)) });
+
+  async function addAll(filter: ObservationFilter) {
+    const matches = await readIds(filter);
+    change((latest) => [...matches, ...latest]);
+  }
 
   return {
     ids,
     error,
-    start: () => select([]),
+    start: () => setSelection({ revision, ids: new Set() }),
     stop: () => setSelection(null),
     toggle: (id: string) =>
-      select(ids?.has(id) ? [...ids].filter((other) => other !== id) : [...(ids ?? []), id]),
-    selectAll: (filter: ObservationFilter) => void run(async () => select(await readIds(filter))),
+      change((latest) =>
+        latest.has(id) ? [...latest].filter((other) => other !== id) : [...latest, id],
+      ),
+    selectAll: (filter: ObservationFilter) => void run(() => addAll(filter)),
   };
 }

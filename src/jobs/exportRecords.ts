@@ -1,87 +1,111 @@
-import { readMediaBytes, readRecords } from '@/data/repositories/records';
-import { csvHeader, csvRows } from '@/domain/export/csv';
-import { archiveName, entryNameOf, estimateBytes, recordJson } from '@/domain/export/exportFiles';
-import { formatBytes, KIND_NAMES } from '@/domain/media/media';
-import { formatStamp } from '@/domain/observation/time';
+import { readIds } from '@/data/repositories/listing';
+import { readRecords } from '@/data/repositories/records';
+import { countRecords, readExportTotals } from '@/data/repositories/transfer';
+import { throwIfCancelled } from '@/domain/errors';
+import { archiveName, entryNameOf } from '@/domain/export/exportFiles';
+import { exportSizeOf } from '@/domain/export/exportSize';
+import { ARCHIVE_TEXTS, GPX_TEXT } from '@/domain/export/exportTexts';
+import { describeMediaOf } from '@/domain/export/naming';
+import { NO_FILTER } from '@/domain/observation/observation.types';
+import { stampOf } from '@/domain/observation/time';
 import { archives } from '@/services/files/archives';
-import type { ArchiveFile, ArchiveWriter } from '@/services/files/files.types';
+import type { ArchiveFile, Progress } from '@/services/files/archives.types';
 import { mediaFiles } from '@/services/files/mediaFiles';
+import { workFiles } from '@/services/files/workFiles';
 import { newUuid } from '@/services/ids';
 
+import { rememberChoice } from './settings';
+import { ensureSpace, inTransferTurn, partOf } from './transfer';
 import { inTurn, tidy } from './turns';
+import { writeTexts, type Batch } from './writeTexts';
 
-const JSON_NAME = 'observations.json';
-const CSV_NAME = 'observations.csv';
 const BATCH_SIZE = 250;
 /** Of the progress bar, what reading the records takes. */
 const READING_SHARE = 0.2;
 
-type ExportOptions = { signal: AbortSignal; onProgress(share: number): void };
+const ZIP_TYPE = { mimeType: 'application/zip', UTI: 'public.zip-archive' };
+const GPX_TYPE = { mimeType: 'application/gpx+xml', UTI: 'com.topografix.gpx' };
+
 export type ExportResult = { name: string; missing: string[]; share(): Promise<void> };
 
-export const estimateExport = async (ids: string[]) =>
-  estimateBytes(ids.length, await readMediaBytes(ids));
+export const allRecordIds = () => readIds(NO_FILTER);
 
-/** Writes the JSON and the CSV. Resolves to the media files that are there, and words for those that are not. */
-async function writeRecords(ids: string[], archive: ArchiveWriter, options: ExportOptions) {
+const sizeOf = async (ids: string[]) => exportSizeOf(await readExportTotals(ids));
+
+export async function estimateExport(ids: string[]) {
+  const { textBytes, mediaBytes } = await sizeOf(ids);
+  return textBytes + mediaBytes;
+}
+
+async function* batchesOf(ids: string[], { signal, onProgress }: Progress): AsyncIterable<Batch> {
+  for (let start = 0; start < ids.length; start += BATCH_SIZE) {
+    onProgress(start / ids.length);
+    throwIfCancelled(signal);
+    yield { records: await readRecords(ids.slice(start, start + BATCH_SIZE)), missing: new Set() };
+  }
+}
+
+async function makeZip(ids: string[], folder: string, progress: Progress): Promise<ExportResult> {
+  const { textBytes, mediaBytes } = await sizeOf(ids);
+  await ensureSpace(2 * textBytes + archives.mediaCopies * mediaBytes);
   const files: ArchiveFile[] = [];
-  const missing = new Map<string, string>();
-  let separator = '';
-  archive.append(JSON_NAME, '[\n');
-  archive.append(CSV_NAME, csvHeader());
+  const missing: string[] = [];
 
-  for (let start = 0; start < ids.length && !options.signal.aborted; start += BATCH_SIZE) {
-    const records = await readRecords(ids.slice(start, start + BATCH_SIZE));
-    if (records.length === 0) continue;
-    for (const { subject, observedAt, media } of records) {
-      for (const item of media) {
-        const sizeBytes = await mediaFiles.sizeOf(item.fileUri);
-        if (sizeBytes === null)
-          missing.set(
-            item.id,
-            `${KIND_NAMES[item.kind]} of ${subject}, ${formatStamp(observedAt)}`,
-          );
-        else files.push({ name: entryNameOf(item), path: item.fileUri, sizeBytes });
+  async function* withMediaLookedUp() {
+    for await (const batch of batchesOf(ids, partOf(progress, 0, READING_SHARE))) {
+      for (const record of batch.records) {
+        for (const item of record.media) {
+          const sizeBytes = await mediaFiles.sizeOf(item.fileUri);
+          if (sizeBytes === null) {
+            batch.missing.add(item.id);
+            missing.push(describeMediaOf(record, item));
+          } else files.push({ name: entryNameOf(item), path: item.fileUri, sizeBytes });
+        }
       }
+      yield batch;
     }
-    const json = records.map((record) => recordJson(record, missing));
-    archive.append(JSON_NAME, separator + json.join(',\n'));
-    archive.append(CSV_NAME, csvRows(records));
-    separator = ',\n';
-    options.onProgress((READING_SHARE * start) / ids.length);
   }
 
-  archive.append(JSON_NAME, '\n]\n');
-  return { files, missing: [...missing.values()] };
-}
+  const stage = `${folder}/stage`;
+  const count = await writeTexts(ARCHIVE_TEXTS, withMediaLookedUp(), stage);
+  const name = archiveName(new Date());
+  const target = `${folder}/${name}`;
+  const texts = ARCHIVE_TEXTS.map((text) => text.name);
+  await archives.pack({ stage, texts, files, target, ...partOf(progress, READING_SHARE, 1) });
 
-async function ensureSpace(neededBytes: number) {
-  const freeBytes = await mediaFiles.freeBytes();
-  if (freeBytes !== null && freeBytes < neededBytes) {
-    throw new Error(
-      `There is not enough free space: it needs ${formatBytes(neededBytes)}, and ${formatBytes(freeBytes)} is free.`,
-    );
+  const isWholeLogbook = count === (await countRecords());
+  async function share() {
+    await workFiles.share(target, ZIP_TYPE);
+    if (isWholeLogbook) rememberChoice({ lastExportAt: stampOf(Date.now()) });
   }
+  return { name, missing, share };
 }
 
-/** Resolves to null if it was cancelled. Whatever stops it, no partial file stays. */
-export const exportRecords = (ids: string[], options: ExportOptions) =>
-  inTurn(async (): Promise<ExportResult | null> => {
-    const { signal } = options;
-    await ensureSpace((await estimateExport(ids)) * archives.spaceFactor);
-    const folder = newUuid();
-    const name = archiveName(new Date());
-    const onProgress = (share: number) =>
-      options.onProgress(READING_SHARE + share * (1 - READING_SHARE));
+async function makeGpx(ids: string[], folder: string, progress: Progress): Promise<ExportResult> {
+  await ensureSpace((await sizeOf(ids)).textBytes);
+  const name = archiveName(new Date()).replace(/zip$/, 'gpx');
+  await writeTexts([{ ...GPX_TEXT, name }], batchesOf(ids, progress), folder);
+  return { name, missing: [], share: () => workFiles.share(`${folder}/${name}`, GPX_TYPE) };
+}
+
+const MAKERS = { zip: makeZip, gpx: makeGpx };
+export type ExportKind = keyof typeof MAKERS;
+
+/**
+ * Resolves to null if it was cancelled. It takes the place of the export before it, and whatever
+ * stops it, no partial file stays.
+ */
+export const exportRecords = (ids: string[], progress: Progress, kind: ExportKind = 'zip') =>
+  inTransferTurn(async (): Promise<ExportResult | null> => {
     try {
-      const archive = archives.begin({ folder, name, signal, onProgress });
-      const { files, missing } = await writeRecords(ids, archive, options);
-      await archive.finish(files);
-      if (signal.aborted) throw new Error('Cancelled');
-      return { name, missing, share: () => archives.share(folder, name) };
+      // In turn, so that it follows the tidying at launch.
+      await inTurn(() => archives.remove());
+      const result = await MAKERS[kind](ids, newUuid(), progress);
+      throwIfCancelled(progress.signal);
+      return result;
     } catch (error) {
-      await tidy(archives.remove(folder));
-      if (signal.aborted) return null;
+      await tidy(archives.remove());
+      if (progress.signal.aborted) return null;
       throw error;
     }
   });

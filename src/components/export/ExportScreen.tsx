@@ -1,18 +1,19 @@
 import { router } from 'expo-router';
 
-import { Button, Cluster, Fact, Meter, NextStep, Notice, Page, Panel, Txt } from '@/components/ui';
+import { Answer, Button, Cluster, Fact, NextStep, Notice, Page, Panel, Txt } from '@/components/ui';
 import { formatBytes } from '@/domain/media/media';
 import { countOf } from '@/domain/observation/record';
 import { useExport } from '@/hooks/useExport';
+import { selectOpenDrafts, useDraftStore } from '@/store/draftStore';
 import { useRecordsStore } from '@/store/recordsStore';
 
 import { leavePage } from '../shell/navigation';
-
-const MAX_LISTED = 20;
+import { ListNotice, ProgressPanel } from './Reports';
 
 export function ExportScreen() {
   const ids = useRecordsStore((state) => state.exportIds);
   const { estimatedBytes, progress, result, error, create, cancel, shareAgain } = useExport(ids);
+  const openCount = useDraftStore((state) => selectOpenDrafts(state).length);
 
   if (ids.length === 0) {
     return (
@@ -30,10 +31,15 @@ export function ExportScreen() {
   return (
     <Page
       footer={
-        progress === null ? (
-          <Button icon="archive-outline" label="Create ZIP" onPress={create} variant="primary" />
+        progress ? (
+          <Button label="Cancel" onPress={cancel} undoes />
         ) : (
-          <Button label="Cancel" onPress={cancel} />
+          <Button
+            icon="archive-outline"
+            label="Create ZIP"
+            onPress={() => create('zip')}
+            variant="primary"
+          />
         )
       }
       onBack={leavePage}
@@ -49,33 +55,48 @@ export function ExportScreen() {
           />
         </Cluster>
       </Panel>
-      <Txt tone="muted">
-        The ZIP holds the records as JSON and CSV, and their media. It shows exact positions, so
-        share nest sites with care.
-      </Txt>
-      {progress !== null && (
-        <Panel title={`Creating the ZIP: ${Math.round(progress * 100)} %`}>
-          <Meter name="Export progress" share={progress} tone="action" />
-        </Panel>
+      {progress && (
+        <ProgressPanel
+          name="Export progress"
+          share={progress.share}
+          title={`Creating the ${progress.kind.toUpperCase()}`}
+        />
       )}
       {error && (
-        <Notice
+        <Answer
           text={error}
           title={result ? 'It could not be shared' : 'The export was stopped, and no file was kept'}
           tone="coral"
         />
       )}
       {result && (
-        <Notice title={`${result.name} is ready`} tone="green">
+        <Answer title={`${result.name} is ready`} tone="green">
           <Button icon="share-outline" label="Share again" onPress={shareAgain} />
-        </Notice>
+        </Answer>
       )}
-      {result && result.missing.length > 0 && (
-        <Notice
-          text={result.missing.slice(0, MAX_LISTED).join('\n')}
+      {result && (
+        <ListNotice
+          lines={result.missing}
           title={`${countOf(result.missing.length, 'missing media file')} left out`}
         />
       )}
+      {openCount > 0 && (
+        <Notice
+          text="An export holds only what is saved. Open bearings wait on Capture."
+          title={`${countOf(openCount, 'open bearing')} ${openCount === 1 ? 'is' : 'are'} not included`}
+          tone="blue"
+        />
+      )}
+      <Txt tone="muted">
+        The ZIP holds the records as JSON, CSV and GPX, and their media. Map apps open the GPX
+        alone. Both show exact positions, so share nest sites with care.
+      </Txt>
+      <Button
+        disabled={progress !== null}
+        icon="map-outline"
+        label="Share GPX"
+        onPress={() => create('gpx')}
+      />
     </Page>
   );
 }

@@ -7,6 +7,7 @@ import type { Settings } from '@/domain/settings/settings.types';
 import { changeSettings } from '@/jobs/settings';
 import { useSettings } from '@/store/settingsStore';
 
+import { BackupPanel } from '../export/BackupPanel';
 import { leavePage } from '../shell/navigation';
 import { DeleteAllData } from './DeleteAllData';
 import { ManualDeclination } from './ManualDeclination';
@@ -59,6 +60,7 @@ export function SettingsScreen() {
       <Panel>
         <Fact label="Units" value="Metres" />
       </Panel>
+      <BackupPanel />
       <Panel title="Privacy">
         <Txt>
           Your records stay on this phone. There is no account, no cloud and no tracking, and the

@@ -1,7 +1,14 @@
 import { IN_LIST, selectAll, withDb } from '../connection';
 
-export const addPendingDeletion = (fileUri: string) =>
-  withDb((db) => db.runAsync('INSERT INTO pendingDeletions (fileUri) VALUES (?)', fileUri));
+export const addPendingDeletions = (fileUris: string[]) =>
+  withDb((db) =>
+    db.runAsync(
+      'INSERT INTO pendingDeletions (fileUri) SELECT value FROM json_each(?)',
+      JSON.stringify(fileUris),
+    ),
+  );
+
+export const addPendingDeletion = (fileUri: string) => addPendingDeletions([fileUri]);
 
 /** Without the files that a stored draft names, even one that cannot be read. */
 export async function readPendingDeletions() {

@@ -2,7 +2,7 @@ import type { Bearing } from '@/domain/bearing/bearing.types';
 import type { MediaItem } from '@/domain/media/media.types';
 import type { ObservationRecord } from '@/domain/observation/observation.types';
 
-import { IN_LIST, inTransaction, selectAll, upsert, withDb, type Db } from '../connection';
+import { IN_LIST, inTransaction, selectAll, upsertAll, withDb, type Db } from '../connection';
 import {
   bearingOfRow,
   bearingRow,
@@ -46,14 +46,6 @@ export async function readLastBearing(): Promise<Bearing | null> {
   return row ? bearingOfRow(row) : null;
 }
 
-export async function readMediaBytes(ids: string[]): Promise<number> {
-  const [row] = await selectAll<{ bytes: number }>(
-    `SELECT total(sizeBytes) AS bytes FROM media WHERE observationId ${IN_LIST}`,
-    [JSON.stringify(ids)],
-  );
-  return row?.bytes ?? 0;
-}
-
 /** A file's row goes in the same transaction that lists the file for deletion, so none is ever lost track of. */
 async function dropMedia(db: Db, condition: string, ...params: string[]) {
   await db.runAsync(
@@ -63,24 +55,36 @@ async function dropMedia(db: Db, condition: string, ...params: string[]) {
   await db.runAsync(`DELETE FROM media WHERE ${condition}`, params);
 }
 
-/** Writes the whole record and ends its draft, or changes nothing. */
-export function writeRecord({ bearings, media, ...observation }: ObservationRecord) {
-  return inTransaction(async (db) => {
-    // The record and its first bearing point at each other.
-    await db.execAsync('PRAGMA defer_foreign_keys = ON');
-    await upsert(db, 'observations', observationRow(observation));
-    await db.runAsync('DELETE FROM bearings WHERE observationId = ?', observation.id);
-    for (const [ordinal, bearing] of bearings.entries())
-      await upsert(db, 'bearings', bearingRow(bearing, observation.id, ordinal));
-    await dropMedia(db, 'observationId = ?', observation.id);
-    for (const item of media) await upsert(db, 'media', item);
-    await db.runAsync(
-      `DELETE FROM pendingDeletions WHERE fileUri ${IN_LIST}`,
-      JSON.stringify(media.map((item) => item.fileUri)),
-    );
-    await db.runAsync('DELETE FROM drafts WHERE id = ?', observation.id);
-  });
+async function putRecords(db: Db, records: ObservationRecord[]) {
+  const ids = JSON.stringify(records.map((record) => record.id));
+  const observations = records.map(({ bearings, media, ...rest }) => observationRow(rest));
+  const bearings = records.flatMap((record) =>
+    record.bearings.map((bearing, ordinal) => bearingRow(bearing, record.id, ordinal)),
+  );
+  const media = records.flatMap((record) => record.media);
+  // A record and its first bearing point at each other.
+  await db.execAsync('PRAGMA defer_foreign_keys = ON');
+  await upsertAll(db, 'observations', observations);
+  await db.runAsync(`DELETE FROM bearings WHERE observationId ${IN_LIST}`, ids);
+  await upsertAll(db, 'bearings', bearings);
+  await dropMedia(db, `observationId ${IN_LIST}`, ids);
+  await upsertAll(db, 'media', media);
+  await db.runAsync(
+    `DELETE FROM pendingDeletions WHERE fileUri ${IN_LIST}`,
+    JSON.stringify(media.map((item) => item.fileUri)),
+  );
 }
+
+/** Writes the whole record and ends its draft, or changes nothing. */
+export const writeRecord = (record: ObservationRecord) =>
+  inTransaction(async (db) => {
+    await putRecords(db, [record]);
+    await db.runAsync('DELETE FROM drafts WHERE id = ?', record.id);
+  });
+
+/** Writes all the records or none, and leaves the drafts alone. */
+export const writeRecords = (records: ObservationRecord[]) =>
+  inTransaction((db) => putRecords(db, records));
 
 /** Its bearings go with it, and so does an edit of it that was left open. */
 export function eraseRecord(id: string) {

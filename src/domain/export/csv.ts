@@ -81,20 +81,34 @@ const BEARING_COLUMNS: Columns = {
   ...READING_COLUMNS,
 };
 
-// The library's default pattern misses a formula that spans lines.
-const lines = (rows: unknown[][]) =>
-  rows.length === 0 ? '' : `${Papa.unparse(rows, { escapeFormulae: /^[=+\-@\t\r]/ })}\r\n`;
+const lines = (rows: unknown[][]) => (rows.length === 0 ? '' : `${Papa.unparse(rows)}\r\n`);
 
 /** The byte-order mark makes Excel read UTF-8. */
 const headerOf = (columns: Columns) => `\ufeff${lines([Object.keys(columns)])}`;
 
+/**
+ * The library's own option guards only the start of a cell. A spreadsheet that expects semicolons
+ * splits inside our quotes too, and at their line breaks.
+ */
+const FORMULA_START = /((?:^|[;\t\r\n])[ "]*)(?=[=+\-@])/g;
+
 const rowOf = (columns: Columns, ...subject: Parameters<Columns[string]>) =>
-  Object.values(columns).map((cell) => cell(...subject));
+  Object.values(columns).map((cellOf) => {
+    const cell = cellOf(...subject);
+    return typeof cell === 'string' ? cell.replace(FORMULA_START, "$1'") : cell;
+  });
 
 export const csvHeader = () => headerOf(RECORD_COLUMNS);
 
-export const csvRows = (records: ObservationRecord[]) =>
-  lines(records.map((r) => rowOf(RECORD_COLUMNS, r, r.bearings[0] && flatten(r.bearings[0]))));
+/** `missing` holds the ids of the media whose files are lost. */
+export function csvRows(records: ObservationRecord[], missing: ReadonlySet<string>): string {
+  const rows = records.map((record) => {
+    const [first] = record.bearings;
+    const media = record.media.filter((item) => !missing.has(item.id));
+    return rowOf(RECORD_COLUMNS, { ...record, media }, first && flatten(first));
+  });
+  return lines(rows);
+}
 
 export const bearingsCsvHeader = () => headerOf(BEARING_COLUMNS);
 

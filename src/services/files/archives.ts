@@ -1,72 +1,45 @@
-import { shareAsync } from 'expo-sharing';
-import { BEST_SPEED, cancel, listContents, subscribe, zip } from 'react-native-zip-archive';
+import { BEST_SPEED, listContents, subscribe, zip } from 'react-native-zip-archive';
 
+import { throwIfCancelled } from '@/domain/errors';
+
+import { WORK_ROOT, type Archives, type PackRequest } from './archives.types';
 import { cacheFile, cacheFolder, documentFile, removeIfPresent, withFolder } from './disk';
-import type { ArchiveRequest, Archives, ArchiveWriter } from './files.types';
-
-const EXPORTS = 'exports';
-
-const plainPath = (uri: string) =>
-  decodeURIComponent(uri.replace(/^file:\/\//, '')).replace(/\/$/, '');
-
-async function zipFolder(source: string, target: string, { signal, onProgress }: ArchiveRequest) {
-  if (signal.aborted) throw new Error('Cancelled');
-  // Not the library's own signal option, which rejects while the native side is still writing.
-  const onAbort = () => void cancel().catch(() => undefined);
-  signal.addEventListener('abort', onAbort);
-  const progress = subscribe((event) => onProgress(0.5 + event.progress * 0.45));
-  try {
-    await zip(source, target, BEST_SPEED);
-  } finally {
-    progress.remove();
-    signal.removeEventListener('abort', onAbort);
-  }
-}
+import { pickArchive } from './pickedArchive';
+import { cancellable, plainPath } from './zipLibrary';
 
 /** The library keeps folders only when it zips a folder, so the tree is laid out first. */
-function begin(request: ArchiveRequest): ArchiveWriter {
-  const { folder, signal, onProgress } = request;
-  const stage = cacheFolder(EXPORTS, folder, 'stage');
-  const staged = (name: string) => withFolder(cacheFile(EXPORTS, folder, 'stage', name));
-  const sizes = new Map<string, number>();
+async function pack({ stage, texts, files, target, signal, onProgress }: PackRequest) {
+  const stageFolder = cacheFolder(WORK_ROOT, stage);
+  const staged = (name: string) => cacheFile(WORK_ROOT, stage, name);
+  const sizes = new Map(texts.map((name) => [name, staged(name).size]));
+  for (const [index, { name, path, sizeBytes }] of files.entries()) {
+    throwIfCancelled(signal);
+    await documentFile(path).copy(withFolder(staged(name)));
+    sizes.set(name, sizeBytes);
+    onProgress((index + 1) / files.length / 2);
+  }
 
-  return {
-    append(name, text) {
-      const file = staged(name);
-      if (!sizes.has(name)) file.create();
-      file.write(text, { append: true });
-      sizes.set(name, file.size);
-    },
+  const zipPath = plainPath(cacheFile(WORK_ROOT, target));
+  const progress = subscribe((event) => onProgress(0.5 + event.progress * 0.45));
+  await cancellable(
+    signal,
+    // Only for a list does iOS look between files whether it was cancelled.
+    () => zip([plainPath(stageFolder)], zipPath, BEST_SPEED),
+    // Android does not look until it has done the whole media folder, but a missing file stops it.
+    () => removeIfPresent(stageFolder),
+  ).finally(() => progress.remove());
 
-    async finish(files) {
-      for (const [index, { name, path, sizeBytes }] of files.entries()) {
-        if (signal.aborted) throw new Error('Cancelled');
-        await documentFile(path).copy(staged(name));
-        sizes.set(name, sizeBytes);
-        onProgress((index + 1) / files.length / 2);
-      }
-      const target = plainPath(cacheFile(EXPORTS, folder, request.name).uri);
-      await zipFolder(plainPath(stage.uri), target, request);
-
-      // iOS can report success on a full disk.
-      const written = new Map((await listContents(target)).map(({ path, size }) => [path, size]));
-      if ([...sizes].some(([name, size]) => written.get(name) !== size))
-        throw new Error('The archive came out incomplete.');
-      removeIfPresent(stage);
-    },
-  };
+  // iOS can report success on a full disk.
+  const written = new Map((await listContents(zipPath)).map(({ path, size }) => [path, size]));
+  if ([...sizes].some(([name, size]) => written.get(name) !== size))
+    throw new Error('The archive came out incomplete.');
+  removeIfPresent(stageFolder);
 }
 
 export const archives: Archives = {
-  spaceFactor: 2,
-  begin,
-
-  share: (folder, name) =>
-    shareAsync(cacheFile(EXPORTS, folder, name).uri, {
-      mimeType: 'application/zip',
-      UTI: 'public.zip-archive',
-    }),
-
+  mediaCopies: 2,
+  pack,
+  pick: pickArchive,
   remove: async (folder) =>
-    removeIfPresent(folder ? cacheFolder(EXPORTS, folder) : cacheFolder(EXPORTS)),
+    removeIfPresent(folder ? cacheFolder(WORK_ROOT, folder) : cacheFolder(WORK_ROOT)),
 };

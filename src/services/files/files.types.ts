@@ -12,28 +12,3 @@ export type MediaFiles = {
   /** Null where the system does not say. */
   freeBytes(): Promise<number | null>;
 };
-
-export type ArchiveFile = { name: string; path: string; sizeBytes: number };
-
-export type ArchiveRequest = {
-  /** New for every export, so that two never mix. */
-  folder: string;
-  name: string;
-  signal: AbortSignal;
-  onProgress(share: number): void;
-};
-
-export type ArchiveWriter = {
-  /** Adds to the end of a text file, which so never lies whole in JavaScript's memory. */
-  append(name: string, text: string): void;
-  finish(files: ArchiveFile[]): Promise<void>;
-};
-
-export type Archives = {
-  /** How many times the content's size must be free while an archive is made. */
-  spaceFactor: number;
-  begin(request: ArchiveRequest): ArchiveWriter;
-  share(folder: string, name: string): Promise<void>;
-  /** One export's folder, or all of them. */
-  remove(folder?: string): Promise<void>;
-};

@@ -170,8 +170,11 @@ test('8. Export', async () => {
     row.fileUri,
   ]);
   expect(Object.keys(entries).sort()).toEqual([
+    'bearings.csv',
+    'manifest.json',
     ...media.map(([name]) => name).sort(),
     'observations.csv',
+    'observations.gpx',
     'observations.json',
   ]);
   for (const [name, fileUri] of media) {

@@ -178,7 +178,7 @@ describe('an export', () => {
     await (await runExport(app)).share();
 
     const [first, second] = sharedArchives();
-    expect([Object.keys(first).length, Object.keys(second).length]).toEqual([6, 4]);
+    expect([Object.keys(first).length, Object.keys(second).length]).toEqual([9, 7]);
     const json = strFromU8(second['observations.json']);
     const [{ bearings, ...record }] = await allRecords(app);
     const media = record.media.map((item) => {

@@ -38,7 +38,12 @@ jest.mock('expo-clipboard', () => ({
   setStringAsync: async (text) => Boolean((globalThis.phone.clipboard = text)),
 }));
 jest.mock('expo-sharing', () => ({
-  shareAsync: async (uri) => void globalThis.phone.shared.push(new URL(uri)),
+  // The receiving app takes a copy.
+  async shareAsync(uri) {
+    const url = new URL(uri);
+    const bytes = new Uint8Array(require('node:fs').readFileSync(decodeURIComponent(url.pathname)));
+    globalThis.phone.shared.push({ pathname: url.pathname, bytes });
+  },
 }));
 jest.mock('expo-constants', () => ({
   expoConfig: {

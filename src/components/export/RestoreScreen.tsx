@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import { Answer, Button, Fact, Notice, Page, Panel, Row, Txt } from '@/components/ui';
+import { groupDigits } from '@/domain/geo';
+import { countOf } from '@/domain/observation/record';
+import { hasChanges, type RestoreTally } from '@/domain/restore/tally';
+import { useAction } from '@/hooks/useAction';
+import { cancelRestore, chooseArchive, closeRestore, confirmRestore } from '@/jobs/restore';
+import { useRestoreStore, type RestoreState } from '@/store/restoreStore';
+
+import { leavePage } from '../shell/navigation';
+import { ListNotice, ProgressPanel } from './Reports';
+
+const AGAIN = 'Restore the same ZIP again to get the rest.';
+
+function Preview({ tally }: { tally: RestoreTally }) {
+  return (
+    <>
+      <Panel title="Observations in this ZIP">
+        <Row gap="lg" spreads wraps>
+          <Fact label="New" value={groupDigits(tally.new)} variant="title" />
+          <Fact label="Newer" value={groupDigits(tally.newer)} variant="title" />
+          <Fact label="Already here" value={groupDigits(tally.present)} variant="title" />
+        </Row>
+      </Panel>
+      {tally.regained > 0 && (
+        <Notice
+          title={`${countOf(tally.regained, 'lost media file')} will come back`}
+          tone="blue"
+        />
+      )}
+      {hasChanges(tally) ? (
+        <Txt tone="muted">
+          A newer observation replaces its older version here. Nothing is deleted, and what you
+          changed later stays.
+        </Txt>
+      ) : (
+        <Notice title="There is nothing to restore" tone="blue" />
+      )}
+    </>
+  );
+}
+
+function Outcome({ stage, tally, error }: Extract<RestoreState, { stage: 'done' | 'stopped' }>) {
+  const regained = tally.regained > 0 ? ` and ${countOf(tally.regained, 'lost media file')}` : '';
+  const restored = `${countOf(tally.new + tally.newer, 'observation')}${regained} restored`;
+  if (stage === 'done') return <Answer title={restored} tone="green" />;
+  return (
+    <Answer
+      text={[error, `${restored}. ${AGAIN}`].filter(Boolean).join('\n')}
+      title="The restore was stopped"
+      tone={error ? 'coral' : 'amber'}
+    />
+  );
+}
+
+export function RestoreScreen() {
+  const state = useRestoreStore();
+  const { run, error } = useAction();
+  // Leaving the screen cancels.
+  useEffect(() => closeRestore, []);
+
+  function action() {
+    if ('share' in state) return <Button label="Cancel" onPress={cancelRestore} undoes />;
+    const { label, onPress } =
+      state.stage === 'done'
+        ? { label: 'Open the list', onPress: () => router.dismissTo('/observations') }
+        : state.stage === 'ready' && hasChanges(state.tally)
+          ? { label: 'Restore', onPress: () => void confirmRestore() }
+          : { label: 'Restore from ZIP', onPress: () => void run(chooseArchive) };
+    return <Button label={label} onPress={onPress} variant="primary" />;
+  }
+
+  const refusal = error ?? (state.stage === 'refused' ? state.error : undefined);
+  return (
+    <Page footer={action()} onBack={leavePage} title="Restore">
+      {refusal && <Answer text={refusal} title="Nothing was restored" tone="coral" />}
+      {state.stage === 'idle' && (
+        <Txt tone="muted">Choose a ZIP that this app exported, on this phone or another.</Txt>
+      )}
+      {'share' in state && (
+        <ProgressPanel
+          name="Restore progress"
+          share={state.share}
+          title={state.stage === 'reading' ? 'Reading the ZIP' : 'Restoring'}
+        />
+      )}
+      {state.stage === 'ready' && <Preview tally={state.tally} />}
+      {(state.stage === 'done' || state.stage === 'stopped') && <Outcome {...state} />}
+      {'tally' in state && (
+        <>
+          <ListNotice
+            lines={state.tally.refused}
+            title={`${countOf(state.tally.refused.length, 'observation')} left out`}
+          />
+          <ListNotice
+            lines={state.tally.missing}
+            title={`${countOf(state.tally.missing.length, 'media file')} missing from the ZIP`}
+          />
+        </>
+      )}
+    </Page>
+  );
+}
