@@ -45,5 +45,5 @@ export function withLeadDistance(
 }
 
 /** A radius larger than the distance says little more than "somewhere that way". */
-export const isVague = (bearings: Bearing[], { target, radiusM }: LocatedTarget) =>
-  bearings.every(({ place }) => radiusM > courseBetween(place, target).distanceM);
+export const isVague = ([lead]: Bearing[], { target, radiusM }: LocatedTarget) =>
+  lead !== undefined && radiusM > courseBetween(lead.place, target).distanceM;

@@ -39,6 +39,8 @@ export type Entry = {
   /** Text in the fields. It lies over the values, so that half a number never destroys one. */
   typing: {
     place?: string;
+    /** What returns when the coordinates' field is emptied again. */
+    placeBefore?: Pick<Entry, 'place' | 'placeRule'>;
     azimuth?: { text: string; north: North };
     distance?: DistanceText;
   };

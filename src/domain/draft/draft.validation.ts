@@ -23,6 +23,11 @@ const place = z.object({
   fixStale: z.boolean(),
 });
 
+const standpoint = {
+  place: place.nullable(),
+  placeRule: z.enum(['followsGps', 'frozen', 'chosen']),
+};
+
 const reading = z.object({
   takenAt: stamp,
   deg: maybeNumber,
@@ -44,8 +49,7 @@ const distance = z.object({
 
 const entry: z.ZodType<Entry> = z.object({
   id: z.string(),
-  place: place.nullable(),
-  placeRule: z.enum(['followsGps', 'frozen', 'chosen']),
+  ...standpoint,
   provisionalUntilMs: maybeNumber,
   hasMoved: z.boolean(),
   reading: reading.nullable(),
@@ -53,6 +57,7 @@ const entry: z.ZodType<Entry> = z.object({
   distance: distance.nullable(),
   typing: z.object({
     place: z.string().optional(),
+    placeBefore: z.object(standpoint).optional(),
     azimuth: z.object({ text: z.string(), north }).optional(),
     distance: z
       .object({

@@ -94,14 +94,24 @@ function chooseAzimuthError(entry: Entry, deg: number): Entry {
   return { ...entry, reading: { ...reading, errorDeg: Math.max(ownDeg, deg) } };
 }
 
-const withPlace = (entry: Entry, change: Pick<Entry, 'place' | 'placeRule'>, text?: string) => ({
+const withPlace = (entry: Entry, change: Pick<Entry, 'place' | 'placeRule'>): Entry => ({
   ...entry,
   ...change,
   provisionalUntilMs: null,
   hasMoved: true,
-  typing: { ...entry.typing, place: text },
+  typing: { ...entry.typing, place: undefined, placeBefore: undefined },
   walk: null,
 });
+
+function choosePlace(entry: Entry, { place, text }: EventOf<'choosePlace'>): Entry {
+  const placeBefore = entry.typing.placeBefore ?? {
+    place: entry.place,
+    placeRule: entry.placeRule,
+  };
+  if (text === '') return withPlace(entry, placeBefore);
+  const chosen = withPlace(entry, { place, placeRule: 'chosen' });
+  return text ? { ...chosen, typing: { ...chosen.typing, place: text, placeBefore } } : chosen;
+}
 
 function followGps(entry: Entry, world: World): Entry {
   const following = withPlace(entry, { place: null, placeRule: 'followsGps' });
@@ -152,7 +162,7 @@ export function nextEntry(entry: Entry, event: EntryEvent, world: World): Entry 
     case 'answerWalk':
       return answerWalk(entry, event.taken, world);
     case 'choosePlace':
-      return withPlace(entry, { place: event.place, placeRule: 'chosen' }, event.text);
+      return choosePlace(entry, event);
     case 'useGps':
       return followGps(entry, world);
     case 'typeDistance':

@@ -85,6 +85,16 @@ describe('the place', () => {
     expect(bearings()).toMatchObject([{ observerLat: 47.3769 }]);
   });
 
+  test('of a lock returns when coordinates are begun and wiped again', async () => {
+    const user = await inTheField();
+    await user.tap('Lock bearing', '200 m', 'Back');
+    await user.standAt(47.3769, 8.5417);
+    for (const text of ['46.9', '46.9, 7.5', '']) await user.fill({ Coordinates: text });
+    await user.tap('Next');
+    await finish(user);
+    expect(bearings()).toMatchObject([{ observerLat: 46.948, observerSource: 'gps' }]);
+  });
+
   test('of "Another from here" says how far away it is, and one tap takes the present one', async () => {
     const user = await inTheField();
     await user.tap('Lock bearing', '200 m');
