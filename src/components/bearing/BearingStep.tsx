@@ -48,7 +48,7 @@ export function BearingStep(props: StepProps) {
           height={240}
         />
       )}
-      {place ? <PlaceSummary place={place} title="Observer" /> : <FixNotice />}
+      {place ? <PlaceSummary place={place} title="Observer" /> : <FixNotice offersTyping />}
       {!asksForPlace && changePosition}
     </StepPage>
   );

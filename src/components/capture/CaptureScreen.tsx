@@ -30,7 +30,7 @@ export function CaptureScreen() {
       title="Capture"
     >
       <SetAsideNotice />
-      <AccessNotice />
+      <AccessNotice offersTyping />
       <Hero
         action={{
           label: 'Bearing capture',
@@ -55,7 +55,7 @@ export function CaptureScreen() {
       </Row>
       <OpenCard onShow={setSheet} />
       <FixPanel />
-      <FixNotice />
+      <FixNotice offersTyping />
       <CompassWarnings observer={null} />
       {sheet && <OpenBearingsSheet draftId={sheet.draftId} onShow={setSheet} />}
     </Page>

@@ -11,30 +11,36 @@ import { SettingsLink } from '../shell/SettingsLink';
 const ACCESS_WORDS = {
   denied: {
     title: 'Location permission denied',
-    text: 'The GPS and the compass need it. You can still pin or type a position, and type an azimuth.',
+    text: 'The GPS and the compass need it.',
   },
   off: {
     title: 'Location is switched off',
-    text: 'Switch it on in the phone’s settings, or pin or type a position.',
+    text: 'Switch it on in the phone’s settings.',
   },
   approximate: {
     title: 'Only approximate location is allowed',
-    text: 'It can be kilometres off. Allow precise location, or pin or type a position.',
+    text: 'It can be kilometres off. Allow precise location.',
   },
 };
 
-export function AccessNotice() {
+/** On a screen that leads to a position, these also name the way without the GPS. */
+type GpsNoticeProps = { offersTyping?: boolean };
+
+const advice = (text: string, { offersTyping }: GpsNoticeProps) =>
+  offersTyping ? `${text} You can still pin or type a position.` : text;
+
+export function AccessNotice(props: GpsNoticeProps) {
   const { access } = useGps();
   if (access === 'granted' || access === 'unknown') return null;
   return (
-    <Notice {...ACCESS_WORDS[access]}>
+    <Notice text={advice(ACCESS_WORDS[access].text, props)} title={ACCESS_WORDS[access].title}>
       <SettingsLink page={access === 'off' ? 'location' : 'app'} />
     </Notice>
   );
 }
 
 /** About the live fix. It never blocks. */
-export function FixNotice() {
+export function FixNotice(props: GpsNoticeProps) {
   const { access, fix } = useGps();
   const now = useNow();
   if (!fix) {
@@ -42,7 +48,7 @@ export function FixNotice() {
     return (
       isSearching && (
         <Notice
-          text="Move under open sky, or pin or type a position."
+          text={advice('It is quickest under open sky.', props)}
           title="Searching for GPS"
           tone="blue"
         />

@@ -105,8 +105,8 @@ export function PositionInput(props: PositionInputProps) {
           title={title}
         />
       )}
-      {isLive ? <FixNotice /> : place && <PlaceNotice nowMs={now} place={place} />}
-      <AccessNotice />
+      {isLive ? <FixNotice offersTyping /> : place && <PlaceNotice nowMs={now} place={place} />}
+      <AccessNotice offersTyping />
     </>
   );
 }
