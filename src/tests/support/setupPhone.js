@@ -4,6 +4,8 @@ const { newPhone } = require('./phone');
 
 // The harness closes the app itself, since a test may launch it several times.
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+// React and jest-expo take a stack trace for each element and native module; Jest asks for 100 frames.
+Error.stackTraceLimit = 25;
 // Babel writes this into what it compiles, and the router runs as it is published.
 process.env.EXPO_OS = require('react-native').Platform.OS;
 
