@@ -1,4 +1,3 @@
-import { roundTo } from './angles';
 import type { LatLon, Lv95 } from './geo.types';
 
 export const LV95_AREA = { minE: 2_485_000, maxE: 2_834_000, minN: 1_075_000, maxN: 1_296_000 };
@@ -17,12 +16,12 @@ function polynomial(p: number, l: number): Lv95 {
   };
 }
 
-/** Inclusive, and after rounding as shown, so that a typed corner stays inside. */
-export function isInLv95Area(point: Lv95): boolean {
-  const e = roundTo(point.e, 1);
-  const n = roundTo(point.n, 1);
-  return e >= LV95_AREA.minE && e <= LV95_AREA.maxE && n >= LV95_AREA.minN && n <= LV95_AREA.maxN;
-}
+/** Whatever rounds to the edge at the 0.1 m that are shown is inside, so a typed corner stays so. */
+const isWithin = (metres: number, min: number, max: number) =>
+  min - metres < 0.05 && metres - max < 0.05;
+
+export const isInLv95Area = ({ e, n }: Lv95): boolean =>
+  isWithin(e, LV95_AREA.minE, LV95_AREA.maxE) && isWithin(n, LV95_AREA.minN, LV95_AREA.maxN);
 
 /** Null outside the LV95 area. */
 export function toLv95({ lat, lon }: LatLon): Lv95 | null {

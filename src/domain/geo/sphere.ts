@@ -10,15 +10,21 @@ const { sin, cos, atan2, hypot } = Math;
 
 /**
  * φ₂ = asin(sinφ cosδ + cosφ sinδ cosθ) and its longitude, written with atan2 because rounding
- * pushes the asin's argument past 1 near a pole.
+ * pushes the asin's argument past 1 near a pole. Stored targets are compared with recomputed ones,
+ * so the order of the operations must stay.
  */
 export function projectTarget(observer: LatLon, azimuthDeg: number, distanceM: number): LatLon {
   const phi = toRad(observer.lat);
   const theta = toRad(azimuthDeg);
   const delta = distanceM / EARTH_RADIUS_M;
-  const x = cos(phi) * cos(delta) - sin(phi) * sin(delta) * cos(theta);
-  const y = sin(delta) * sin(theta);
-  const z = sin(phi) * cos(delta) + cos(phi) * sin(delta) * cos(theta);
+  const sinPhi = sin(phi);
+  const cosPhi = cos(phi);
+  const sinDelta = sin(delta);
+  const cosDelta = cos(delta);
+  const cosTheta = cos(theta);
+  const x = cosPhi * cosDelta - sinPhi * sinDelta * cosTheta;
+  const y = sinDelta * sin(theta);
+  const z = sinPhi * cosDelta + cosPhi * sinDelta * cosTheta;
   return { lat: toDeg(atan2(z, hypot(x, y))), lon: wrap180(observer.lon + toDeg(atan2(y, x))) };
 }
 
