@@ -1,11 +1,10 @@
 import { LIMITS } from '@/config/limits';
 
-import { clamp } from '../angles';
 import type { Point, Sight } from './locate.types';
 import { misfitAt, type Matrix, type Misfit } from './misfit';
 import { cross, lengthOf, minus, moved } from './plane';
 
-const { max, min, sqrt } = Math;
+const { ceil, max, min } = Math;
 
 export type Fit = Misfit & { sights: Sight[]; at: Point };
 
@@ -13,10 +12,15 @@ const MAX_STEPS = 40;
 const MAX_HALVINGS = 12;
 /** A fit is done when a step would gain less χ² than this. */
 const SETTLED = 1e-6;
-const MAX_STARTS = 10;
+/** Few sights need every start, and many agree on the first: starts × sights stays about this. */
+const START_BUDGET = 50;
+/** Each sight is crossed with this many of those before it. */
+const PARTNERS = 4;
 /** In choosing starts, no sight counts as more than 4σ off, so a wild one cannot outvote the rest. */
 const WILD_CHI2 = 16;
 
+/** As good as infinitely far, and still on the plane. */
+const FARTHEST_M = 100 * LIMITS.maxDistanceM;
 /** Nothing is less known than this, which keeps the weight of parallel sights invertible. */
 export const LEAST_WEIGHT = 1 / (4 * LIMITS.maxDistanceM) ** 2;
 
@@ -34,8 +38,7 @@ export function fitAt(sights: Sight[], at: Point): Fit {
   return { chi2, weight, pull, sights, at };
 }
 
-export const bestOf = (fits: Fit[]) =>
-  fits.reduce((best, next) => (next.chi2 < best.chi2 ? next : best));
+const bestOf = (fits: Fit[]) => fits.reduce((best, next) => (next.chi2 < best.chi2 ? next : best));
 
 /** One Gauss–Newton step, halved until it goes downhill. Null at the bottom. */
 function stepDown(fit: Fit): Fit | null {
@@ -60,19 +63,20 @@ export function bestFit(sights: Sight[], starts: Point[]): Fit {
   return fit;
 }
 
-function crossingOf(a: Sight, b: Sight): Point[] {
+/** Where two rays cross, if that is ahead of both. Rays from one spot cross nowhere. */
+export function crossingOf(a: Sight, b: Sight): Point | null {
   const base = minus(b.start, a.start);
   const sine = cross(a.heading, b.heading);
   const [alongA, alongB] = [cross(base, b.heading) / sine, cross(base, a.heading) / sine];
-  const isAhead = min(alongA, alongB) > 0 && alongA < 2 * LIMITS.maxDistanceM;
-  return isAhead ? [moved(a.start, a.heading, alongA)] : [];
+  const isAhead = a.spot !== b.spot && min(alongA, alongB) > 0 && alongA < FARTHEST_M;
+  return isAhead ? moved(a.start, a.heading, alongA) : null;
 }
 
 /** χ² has more than one hollow, so fits start from the likeliest crossings and given distances. */
 export function startsFor(sights: Sight[]): Point[] {
   const places = sights.flatMap((sight, at) => [
     moved(sight.start, sight.heading, sight.range?.metres ?? 100),
-    ...sights.slice(0, at).flatMap((other) => crossingOf(sight, other)),
+    ...sights.slice(max(0, at - PARTNERS), at).flatMap((other) => crossingOf(sight, other) ?? []),
   ]);
   const singles = sights.map((sight) => [sight]);
   const doubt = (place: Point) =>
@@ -80,20 +84,6 @@ export function startsFor(sights: Sight[]): Point[] {
   return places
     .map((place) => ({ place, doubt: doubt(place) }))
     .sort((a, b) => a.doubt - b.doubt)
-    .slice(0, MAX_STARTS)
+    .slice(0, ceil(START_BUDGET / sights.length))
     .map(({ place }) => place);
-}
-
-/** Azimuths and distances beyond the two that a place takes. */
-export const spareReadings = ({ sights }: Fit) =>
-  sights.reduce((sum, sight) => sum + (sight.range ? 2 : 1), -2);
-
-/**
- * By how much the variances must have been understated, and never less than 1. Honest ± values give
- * χ² = ν ± √(2ν) for ν spare readings. From one such deviation above ν to three, this rises to χ²/ν.
- */
-export function disagreement(fit: Fit): number {
-  const spare = max(1, spareReadings(fit));
-  const deviations = (fit.chi2 - spare) / sqrt(2 * spare);
-  return 1 + clamp((deviations - 1) / 2, 0, 1) * (fit.chi2 / spare - 1);
 }

@@ -17,16 +17,17 @@ export type RayMiss = {
   offM: number;
 };
 
-export type LocatedTarget = {
+export type Finding = {
   target: LatLon;
   radiusM: number;
   /** The indexes of the rays that were left out. */
   outliers: number[];
   /** The outline of the likely area. */
   area: LatLon[];
-  /** One for each ray, in the order given. */
-  misses: RayMiss[];
 };
+
+/** `misses` has one entry for each ray, in the order given. */
+export type LocatedTarget = Finding & { misses: RayMiss[] };
 
 /** Metres on the local plane, x to the right of y. */
 export type Point = { x: number; y: number };

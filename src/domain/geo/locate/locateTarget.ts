@@ -2,17 +2,32 @@ import { LIMITS } from '@/config/limits';
 
 import { toRad, wrap180 } from '../angles';
 import type { LatLon, Refusal } from '../geo.types';
-import { courseBetween, crossDistance, projectTarget } from '../sphere';
-import { uncertaintyRadius } from '../uncertainty';
-import { bestFit, fitAt, startsFor } from './fit';
-import type { LocatedTarget, Ray, RayMiss } from './locate.types';
-import { misfitAt } from './misfit';
-import { withoutOutliers } from './outliers';
-import { fromPlane, lengthOf, moved, ORIGIN, toPlane } from './plane';
-import { distanceErrorOf, toSights } from './sights';
-import { spreadOf } from './spread';
+import { courseBetween } from '../sphere';
+import type { Finding, LocatedTarget, Ray, RayMiss } from './locate.types';
+import { alongOneRay } from './oneRay';
+import { REFUSALS } from './refusals';
+import { crossTwoRays, fitRays } from './severalRays';
 
-type Found = Omit<LocatedTarget, 'misses'>;
+/** Once round the Earth. No ± or distance means anything beyond it. */
+const LARGEST = 4e7;
+
+const isSize = (value: number) => value >= 0 && value <= LARGEST;
+
+const isUsable = ({ observer, distanceM, distanceErrorM, ...ray }: Ray) =>
+  Math.abs(observer.lat) <= 90 &&
+  [Math.abs(observer.lon), Math.abs(ray.azimuthDeg)].every(isSize) &&
+  [ray.observerAccuracyM, ray.azimuthErrorDeg, distanceErrorM ?? 0].every(isSize) &&
+  (distanceM === undefined || (distanceM > 0 && isSize(distanceM)));
+
+function find(rays: Ray[]): Finding | Refusal {
+  const [first, second, third] = rays;
+  if (!first) return REFUSALS.none;
+  if (rays.length > LIMITS.bearings) return REFUSALS.tooMany;
+  if (!rays.every(isUsable)) return REFUSALS.outOfRange;
+  if (!second) return alongOneRay(first);
+  const isBarePair = !third && rays.every((ray) => ray.distanceM === undefined);
+  return isBarePair ? crossTwoRays(first, second) : fitRays(rays);
+}
 
 function missOf(ray: Ray, target: LatLon): RayMiss {
   const { azimuthDeg, distanceM } = courseBetween(ray.observer, target);
@@ -20,56 +35,19 @@ function missOf(ray: Ray, target: LatLon): RayMiss {
   return { offDeg, offM: distanceM * Math.sin(toRad(Math.min(90, Math.abs(offDeg)))) };
 }
 
-function alongOneRay(ray: Ray): Found | Refusal {
-  const { observer, azimuthDeg, azimuthErrorDeg, distanceM } = ray;
-  if (distanceM === undefined) return { error: 'One bearing without a distance gives no place.' };
-  const distanceErrorM = distanceErrorOf(ray);
-  const depthM = Math.min(distanceErrorM, LIMITS.maxDistanceM);
-  const arc = (metres: number) =>
-    Array.from({ length: 17 }, (_, index) =>
-      projectTarget(observer, azimuthDeg + (index / 8 - 1) * azimuthErrorDeg, metres),
-    );
-  return {
-    target: projectTarget(observer, azimuthDeg, distanceM),
-    radiusM: uncertaintyRadius({ ...ray, distanceM, distanceErrorM }),
-    outliers: [],
-    area: [...arc(distanceM + depthM), ...arc(Math.max(0, distanceM - depthM)).reverse()],
-  };
-}
-
-function fromSeveral(rays: Ray[]): Found | Refusal {
-  const { centre, sights } = toSights(rays);
-  const starts = startsFor(sights);
-  let fit = withoutOutliers(bestFit(sights, starts), starts);
-  if (!fit.sights.some((sight) => sight.range)) {
-    const [a, b] = rays;
-    if (sights.every((sight) => lengthOf(sight.start) < LIMITS.minDistanceM)) {
-      return { error: 'The bearings were taken from the same place.' };
-    }
-    if (a && b && rays.length === 2) {
-      const metres = crossDistance(a.observer, a.azimuthDeg, b.observer, b.azimuthDeg);
-      if (metres === null) return { error: 'The bearings do not meet ahead of you.' };
-      fit = fitAt(sights, toPlane(centre, projectTarget(a.observer, a.azimuthDeg, metres)));
-    }
-    const way = fit.sights.reduce((sum, s) => moved(sum, s.heading, 1 / s.azimuthVariance), ORIGIN);
-    if (misfitAt(fit.sights, moved(ORIGIN, way, 1e9 / lengthOf(way))).chi2 < fit.chi2 + 4) {
-      return { error: 'The bearings cross too flatly to tell the distance.' };
-    }
-  }
-  const { radiusM, outline } = spreadOf(fit);
-  return {
-    target: fromPlane(centre, fit.at),
-    radiusM,
-    outliers: [...rays.keys()].filter((index) => !fit.sights.some((s) => s.index === index)),
-    area: outline.map((point) => fromPlane(centre, point)),
-  };
-}
-
-/** The one way from bearings to a target and its radius. */
+/**
+ * The one way from bearings to a target and its radius.
+ *
+ * One ray is followed to its distance, and two without one are crossed. Anything else is a
+ * maximum-likelihood triangulation, the problem of Lenth, "On Finding the Source of a Signal"
+ * (Technometrics 23, 1981), here with normal errors, distances and uncertain stations. Lenth takes
+ * the errors from the scatter of the rays; here they are stated, and scatter can only widen them.
+ *
+ * `sights` lays the rays on a plane, `misfit` is χ², `fit` finds its minimum, `outliers` decides
+ * which rays to believe, and `spread` gives the radius and the area.
+ */
 export function locateTarget(rays: Ray[]): LocatedTarget | Refusal {
-  const [first] = rays;
-  if (!first) return { error: 'There is no bearing yet.' };
-  const found = rays.length === 1 ? alongOneRay(first) : fromSeveral(rays);
-  if ('error' in found) return found;
-  return { ...found, misses: rays.map((ray) => missOf(ray, found.target)) };
+  const finding = find(rays);
+  if ('error' in finding) return finding;
+  return { ...finding, misses: rays.map((ray) => missOf(ray, finding.target)) };
 }

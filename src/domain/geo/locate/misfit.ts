@@ -12,8 +12,10 @@ export type Misfit = { chi2: number; weight: Matrix; pull: Point };
 const TINY_M = 0.001;
 
 /**
- * χ² = Σ (d·Δθ)² / (d²σθ² + σ²) + Σ (D − d)² / (σD² + σ²), where d is the distance from a station
+ * χ² = Σ (d·Δθ)² / (d²σθ² + σ²) + Σ 4D(√D − √d)² / (σD² + σ²), where d is the distance from a station
  * to `at`, Δθ the angle by which its ray misses, D its given distance and σ its own position error.
+ * Near the fit 4D(√D − √d)² is (D − d)². The roots keep short guesses, whose ± is small only because
+ * they are short, from drawing the target in.
  *
  * The error that a spot's sights share, of variance s, is then taken out by the Woodbury identity:
  * with M = (I + sW)⁻¹, their weight W becomes MW, their pull g becomes Mg, and χ² falls by s·gᵀMg.
@@ -43,8 +45,8 @@ export function misfitAt(sights: Sight[], at: Point): Misfit {
     // Sideways is (uy, −ux), to the right of the line of sight.
     const sideM = d * atan2(heading.x * uy - heading.y * ux, heading.x * ux + heading.y * uy);
     const sideWeight = 1 / (d * d * azimuthVariance + ownVariance + TINY_M * TINY_M);
-    const alongM = range ? range.metres - d : 0;
-    const alongWeight = range ? 1 / (range.variance + ownVariance) : 0;
+    const alongM = range ? 2 * (sqrt(range.metres * d) - d) : 0;
+    const alongWeight = range ? range.metres / d / (range.variance + ownVariance) : 0;
 
     chi2 += sideWeight * sideM * sideM + alongWeight * alongM * alongM;
     xx += sideWeight * uy * uy + alongWeight * ux * ux;
