@@ -2,6 +2,7 @@ import { openDatabaseAsync, type SQLiteBindValue, type SQLiteDatabase } from 'ex
 import pLimit from 'p-limit';
 
 import { MIGRATIONS } from './migrations';
+import { breaksConnection, inPlainWords, keepFirstErrors } from './storageFaults';
 
 export type Db = SQLiteDatabase;
 
@@ -45,19 +46,35 @@ async function prepare(db: Db) {
   await db.execAsync('PRAGMA foreign_keys = ON');
 }
 
+/** A broken connection refuses to close, and is given up all the same. */
+const close = async (db: Db | null) => db?.closeAsync().catch(() => undefined);
+
 async function connect(): Promise<Db> {
   const db = await openDatabaseAsync(DATABASE_FILE);
+  keepFirstErrors(db);
   try {
     await prepare(db);
     return db;
   } catch (error) {
-    await db.closeAsync();
+    await close(db);
     throw error;
   }
 }
 
+/** For reading. A write belongs in a transaction, or one that is broken off could stay half done. */
 export const withDb = <T>(work: (db: Db) => Promise<T>): Promise<T> =>
-  queue(async () => work((connection ??= await connect())));
+  queue(async () => {
+    try {
+      return await work((connection ??= await connect()));
+    } catch (error) {
+      // Only then: on a phone whose disk is full, a new connection might not even read.
+      if (breaksConnection(error)) {
+        await close(connection);
+        connection = null;
+      }
+      throw inPlainWords(error);
+    }
+  });
 
 export const inTransaction = <T>(work: (db: Db) => Promise<T>) =>
   withDb((db) => transact(db, work));

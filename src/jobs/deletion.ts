@@ -1,21 +1,27 @@
-import { emptyLog, eraseEverything, eraseRecord, shrinkFile } from '@/data/repositories/records';
+import { eraseEverything, eraseRecord } from '@/data/repositories/records';
+import { scrubDatabase } from '@/data/repositories/scrub';
 import type { ObservationRecord } from '@/domain/observation/observation.types';
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings.types';
 import { archives } from '@/services/files/archives';
 import { dropDraft, useDraftStore } from '@/store/draftStore';
-import { bumpRevision, useRecordsStore } from '@/store/recordsStore';
+import { bumpRevision, forgetBrowsing } from '@/store/recordsStore';
 import { useSettings } from '@/store/settingsStore';
 
 import { sweepFiles } from './sweep';
 import { inTurn, tidy } from './turns';
+
+/** Scrubbing holds the database, so the screens load first. */
+const SCRUB_DELAY_MS = 1000;
 
 export const deleteRecord = (record: ObservationRecord) =>
   inTurn(async () => {
     await eraseRecord(record.id);
     dropDraft(record.id);
     await tidy(sweepFiles());
-    await tidy(emptyLog());
+    // An export that is still in the cache may hold the record.
+    await tidy(archives.remove());
     bumpRevision();
+    setTimeout(() => void tidy(scrubDatabase()), SCRUB_DELAY_MS);
   });
 
 /** Resolves to how many files resisted; they are tried again at the next launch. */
@@ -25,11 +31,10 @@ export const deleteAllData = () =>
     await eraseEverything();
     useDraftStore.setState(useDraftStore.getInitialState());
     useSettings.setState(DEFAULT_SETTINGS);
-    useRecordsStore.setState({ exportIds: [], mapFocus: null });
+    forgetBrowsing();
     bumpRevision();
 
     const resisted = await sweepFiles();
-    await shrinkFile();
-    await emptyLog();
+    await scrubDatabase();
     return resisted;
   });

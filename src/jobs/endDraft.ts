@@ -3,16 +3,18 @@ import { readRecord, writeRecord } from '@/data/repositories/records';
 import type { Draft } from '@/domain/draft/draft.types';
 import { nextDraft } from '@/domain/draft/nextDraft';
 import { recordOfDraft } from '@/domain/draft/toRecord';
+import type { MediaNotice } from '@/domain/media/media.types';
 import type { ObservationRecord } from '@/domain/observation/observation.types';
 import type { FormValues } from '@/domain/observation/observation.validation';
 import { draftOf, dropDraft, selectOpenDrafts, useDraftStore } from '@/store/draftStore';
 import { bumpRevision } from '@/store/recordsStore';
 
-import { freshFixFor } from './dispatch';
+import { dispatch, freshFixFor } from './dispatch';
 import { mirrorDrafts } from './draftMirror';
+import { untilIdle, workOn } from './draftWork';
 import { worldNow } from './liveReadings';
-import { finishRecording } from './recording';
-import { sweepFiles } from './sweep';
+import { stopRecording } from './recording';
+import { sweepLater } from './sweep';
 import { inTurn, tidy } from './turns';
 
 /** A Save that beat the GPS does not wait for it: the fresh fix goes into the record instead. */
@@ -28,43 +30,53 @@ async function correctWithFreshFix(draft: Draft, values: FormValues, saved: Obse
   });
 }
 
-async function forget(draftId: string) {
+/** Waits for nothing: work that is still running for the draft drops what it brings. */
+export async function discardDraft(draftId: string) {
   dropDraft(draftId);
   await mirrorDrafts();
-  void inTurn(() => tidy(sweepFiles()));
+  sweepLater();
 }
 
-/** False if there is no such draft any more, as on the second of two quick taps. A failure keeps it. */
+/** Ends the draft's recording and waits for its media. Resolves to a loss that came meanwhile, if any. */
+export async function settleMedia(draftId: string): Promise<MediaNotice | undefined> {
+  const known = draftOf(draftId)?.mediaNotices ?? [];
+  stopRecording(draftId);
+  await untilIdle(draftId);
+  return draftOf(draftId)?.mediaNotices.find((notice) => notice.isLoss && !known.includes(notice));
+}
+
+async function write(draftId: string, values: FormValues): Promise<boolean> {
+  const saved = draftOf(draftId)?.createdAt ? await readRecord(draftId) : null;
+  const draft = draftOf(draftId);
+  if (!draft) return false;
+  const record = recordOfDraft(draft, values, saved, new Date());
+  if ('error' in record) throw new Error(record.error);
+  if (record !== saved) {
+    await writeRecord(record);
+    bumpRevision();
+    void tidy(correctWithFreshFix(draft, values, record));
+  }
+  dropDraft(draftId);
+  await mirrorDrafts();
+  return true;
+}
+
+/** False if the draft is gone or being saved, as on the second of two quick taps. A failure keeps it. */
 export async function saveDraft(draftId: string, values: FormValues): Promise<boolean> {
-  await finishRecording();
-  return inTurn(async () => {
-    const saved = draftOf(draftId)?.createdAt ? await readRecord(draftId) : null;
-    const draft = draftOf(draftId);
-    if (!draft) return false;
-    const record = recordOfDraft(draft, values, saved, new Date());
-    if ('error' in record) throw new Error(record.error);
-    if (record !== saved) {
-      await writeRecord(record);
-      bumpRevision();
-      void tidy(correctWithFreshFix(draft, values, record));
-    }
-    await forget(draftId);
-    return true;
-  });
+  const loss = await settleMedia(draftId);
+  if (loss) throw new Error(loss.text);
+  const save = () => inTurn(() => write(draftId, values));
+  return (await workOn(draftId, { doing: 'saving' }, save)) ?? false;
 }
 
-export async function discardDraft(draftId: string) {
-  await finishRecording();
-  await inTurn(() => forget(draftId));
-}
-
-/** Resolves once the draft is safe in the database. */
+/** Resolves once the draft is safe in the database. Media that is on its way follows it. */
 export async function keepForLater(draftId: string) {
+  dispatch(draftId, { type: 'keep' });
   const others = selectOpenDrafts(useDraftStore.getState()).filter(({ id }) => id !== draftId);
   if (others.length >= LIMITS.openBearings)
     throw new Error(
       `${LIMITS.openBearings} are open already. Save this one, or finish others first.`,
     );
-  await finishRecording();
+  stopRecording(draftId);
   if (!(await mirrorDrafts())) throw new Error('It could not be stored. Is the storage full?');
 }

@@ -1,5 +1,5 @@
 import { readDrafts } from '@/data/repositories/drafts';
-import { emptyLog } from '@/data/repositories/records';
+import { scrubDatabase } from '@/data/repositories/scrub';
 import { readSettings } from '@/data/repositories/settings';
 import { archives } from '@/services/files/archives';
 import { useDraftStore } from '@/store/draftStore';
@@ -21,6 +21,6 @@ export async function launch() {
     await tidy(sweepFiles());
     // Not sooner: the app that an archive was shared with may still have been reading it.
     await tidy(archives.remove());
-    await tidy(emptyLog());
+    await tidy(scrubDatabase());
   });
 }

@@ -1,36 +1,27 @@
-import { messageOf } from '@/domain/errors';
-import { onFrontChange } from '@/services/appState';
-import { askForMicrophone, record, type Recorder } from '@/services/media/audio';
-import { useDraftStore } from '@/store/draftStore';
+import { describeEnding } from '@/domain/media/media';
+import { askForMicrophone } from '@/services/media/audio';
+import { record } from '@/services/media/recorder';
+import { mediaWorkOf, setMediaWork, useMediaStore, usesMicrophone } from '@/store/mediaStore';
 
-import { attachMedia, reportMediaFault, withRoom } from './media';
+import { addMedia, attach, notify } from './attachMedia';
 
-let finish: (() => Promise<void>) | null = null;
-let finishing: Promise<void> = Promise.resolve();
-
-/** Ends a recording in progress, if there is one, and keeps it in the draft. */
-export function finishRecording(): Promise<void> {
-  if (finish) finishing = finish();
-  finish = null;
-  return finishing;
+/** Ends the draft's recording, also one that is still starting. What it holds goes to the draft. */
+export function stopRecording(draftId: string) {
+  if (usesMicrophone(mediaWorkOf(draftId))) setMediaWork(draftId, { doing: 'adding' });
 }
 
-export const startRecording = (draftId: string, recorder: Recorder) =>
-  withRoom(draftId, async () => {
+/** Resolves once the recording has ended and is attached. */
+export const startRecording = (draftId: string) =>
+  addMedia(draftId, { doing: 'starting' }, async (work) => {
     if (!(await askForMicrophone())) return 'microphone';
-    const recording = await record(recorder, () => void finishRecording());
-    // In the background it would pause, and be lost if the system then ended the app.
-    const stopListening = onFrontChange((inFront) => inFront || void finishRecording());
-    useDraftStore.setState({ recordingSinceMs: recording.startedMs });
-
-    finish = async () => {
-      stopListening();
-      try {
-        await attachMedia(draftId, [await recording.stop()]);
-      } catch (error) {
-        reportMediaFault(`The recording failed. ${messageOf(error)}`);
-      }
-      useDraftStore.setState({ recordingSinceMs: null });
-    };
+    const { captured, ending } = await record({
+      isWanted: () => !work.gone.aborted && usesMicrophone(mediaWorkOf(draftId)),
+      watch: useMediaStore.subscribe,
+      onStart: (sinceMs) => work.show({ doing: 'recording', sinceMs }),
+    }).finally(() => work.show({ doing: 'adding' }));
+    const isKept = captured !== null && (await attach(work, [captured]));
+    // One that an error broke off may not play, so it holds up a Save as a loss does.
+    if (ending !== 'stopped')
+      notify(work, describeEnding(ending, isKept), !isKept || ending === 'error');
     return undefined;
   });

@@ -6,15 +6,24 @@ import {
 import { messageOf } from '@/domain/errors';
 import { mediaFiles } from '@/services/files/mediaFiles';
 import { allDrafts } from '@/store/draftStore';
+import { mediaWorkOf } from '@/store/mediaStore';
+
+import { inTurn, tidy } from './turns';
+
+const arriving = new Set<string>();
+
+/** For a file on its way into a draft. Its copy takes no turn, so that no other job waits for it. */
+export function sparing(fileUri: string, arrive: () => Promise<void>) {
+  arriving.add(fileUri);
+  return arrive().finally(() => arriving.delete(fileUri));
+}
 
 /** Deletes the files that no record holds, sparing the drafts'. Resolves to how many resisted. */
 export async function sweepFiles(): Promise<number> {
-  const spared = new Set(
-    allDrafts().flatMap(({ media, removedMedia }) =>
-      [...media, ...removedMedia].map((item) => item.fileUri),
-    ),
-  );
-  const doomed = (await readPendingDeletions()).filter((fileUri) => !spared.has(fileUri));
+  const listed = await readPendingDeletions();
+  const held = allDrafts().flatMap(({ media, removedMedia }) => [...media, ...removedMedia]);
+  const spared = new Set([...arriving, ...held.map((item) => item.fileUri)]);
+  const doomed = listed.filter((fileUri) => !spared.has(fileUri));
   const removed: string[] = [];
   for (const fileUri of doomed) {
     try {
@@ -25,7 +34,10 @@ export async function sweepFiles(): Promise<number> {
     }
   }
   if (removed.length > 0) await clearPendingDeletions(removed);
-  // With no draft to take them, shots still in the cache are strays.
-  if (allDrafts().length === 0) await mediaFiles.dropAllCaptured();
+  // With no draft waiting for them, shots still in the cache are strays.
+  if (!allDrafts().some(({ id, awaitsShot }) => awaitsShot || mediaWorkOf(id)))
+    await mediaFiles.dropAllCaptured();
   return doomed.length - removed.length;
 }
+
+export const sweepLater = () => void inTurn(() => tidy(sweepFiles()));

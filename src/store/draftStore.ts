@@ -9,17 +9,12 @@ type DraftState = {
   shownId: string | null;
   /** How many stored drafts could not be read at this launch. */
   setAsideCount: number;
-  recordingSinceMs: number | null;
-  /** Why media was not added. */
-  mediaFaults: string[];
 };
 
 export const useDraftStore = create<DraftState>(() => ({
   drafts: {},
   shownId: null,
   setAsideCount: 0,
-  recordingSinceMs: null,
-  mediaFaults: [],
 }));
 
 export const draftOf = (id: string): Draft | undefined => useDraftStore.getState().drafts[id];

@@ -9,8 +9,8 @@ import { useAction } from '@/hooks/useAction';
 import { dispatch } from '@/jobs/dispatch';
 import { discardDraft, keepForLater } from '@/jobs/endDraft';
 import { recoverShots } from '@/jobs/media';
-import { finishRecording } from '@/jobs/recording';
 import { draftOf, useDraftStore } from '@/store/draftStore';
+import { mediaWorkOf } from '@/store/mediaStore';
 import { PaletteContext, palettes, usePalette } from '@/theme';
 
 import { BearingStep } from '../bearing/BearingStep';
@@ -30,8 +30,6 @@ const STEPS: Record<Step, ComponentType<StepProps>> = {
   form: FormStep,
 };
 
-const isRecording = () => useDraftStore.getState().recordingSinceMs !== null;
-
 /** From here on the route may close, and the draft, if it still exists, waits on Capture. */
 const letGo = (id: string) =>
   useDraftStore.setState(({ shownId }) => ({ shownId: shownId === id ? null : shownId }));
@@ -47,12 +45,7 @@ function Steps({ draft }: { draft: Draft }) {
   const hasTried = triedStep === stepKey;
   const outcome = outcomeOf(draft);
 
-  function send(event: DraftEvent) {
-    // The recorder ends with the form.
-    if (isRecording() && (event.type === 'back' || event.type === 'revise'))
-      void finishRecording().then(() => dispatch(id, event));
-    else dispatch(id, event);
-  }
+  const send = (event: DraftEvent) => dispatch(id, event);
 
   function onNext() {
     send({ type: 'next' });
@@ -69,7 +62,7 @@ function Steps({ draft }: { draft: Draft }) {
   const discard = () => void discardDraft(id).then(() => close(leavePage));
   const onKeep = () =>
     void keeping.run(() => keepForLater(id).then(() => close(() => router.dismissTo('/'))));
-  const onLeave = () => (hasWork(draft) || isRecording() ? setAsking(true) : discard());
+  const onLeave = () => (hasWork(draft) || mediaWorkOf(id) ? setAsking(true) : discard());
   const onBack = () => (draft.trail.length > 0 ? send({ type: 'back' }) : onLeave());
   const showRecord = createdAt && router.canGoBack() ? router.dismissTo : router.replace;
   const onSaved = () => close(() => showRecord({ pathname: '/observation/[id]', params: { id } }));
@@ -79,7 +72,7 @@ function Steps({ draft }: { draft: Draft }) {
     useDraftStore.getState().shownId === id ? onBack() : navigation.dispatch(data.action),
   );
   useEffect(() => {
-    useDraftStore.setState({ shownId: id, mediaFaults: [] });
+    useDraftStore.setState({ shownId: id });
     void recoverShots();
     return () => letGo(id);
   }, [id]);

@@ -6,8 +6,10 @@ import type { TextInputProps } from 'react-native';
 import { Cluster, Field, Page, RoundButton, Txt, WhenPicker } from '@/components/ui';
 import { observationSchema, type FormText } from '@/domain/observation/observation.validation';
 import { formatZone, isFromThisZone } from '@/domain/observation/time';
+import { useMediaWork, usesMicrophone } from '@/store/mediaStore';
 
 import { MediaEditor } from '../media/MediaEditor';
+import { RecordingBar } from '../media/MediaStatus';
 import type { StepProps } from './draft.types';
 import { FormPosition } from './FormPosition';
 import { SaveAction } from './SaveAction';
@@ -21,6 +23,7 @@ export function FormStep(props: StepProps) {
   });
   const { errors, isSubmitted } = useFormState({ control });
   const subject = useWatch({ control, name: 'subject' });
+  const isRecording = usesMicrophone(useMediaWork(draft.id));
 
   const mirror = useEffectEvent((values: FormText) => {
     if (JSON.stringify(values) !== JSON.stringify(draft.form))
@@ -83,16 +86,20 @@ export function FormStep(props: StepProps) {
             onChoose={(name) => setValue('subject', name, { shouldValidate: isSubmitted })}
             typed={subject}
           />
+          <RecordingBar draftId={draft.id} />
           <SaveAction draft={draft} onSaved={onSaved} submit={(save) => handleSubmit(save)()} />
         </>
       }
       onBack={onBack}
+      // Up here it stays in sight when a sheet covers the footer.
+      subtitle={isRecording ? 'The microphone is on' : undefined}
       title={draft.createdAt ? 'Edit observation' : 'New observation'}
     >
       {textField('subject', 'Species or subject', {
         autoFocus: draft.form.subject === '',
         autoCorrect: false,
       })}
+      <MediaEditor draft={draft} />
       <FormPosition {...props} />
       <Cluster>
         {whenField('date', 'Date')}
@@ -107,7 +114,6 @@ export function FormStep(props: StepProps) {
       {textField('count', 'Count', { inputMode: 'numeric', selectTextOnFocus: true })}
       {textField('behaviour', 'Behaviour', { placeholder: 'Optional' })}
       {textField('notes', 'Notes', { multiline: true, placeholder: 'Optional' })}
-      <MediaEditor draftId={draft.id} items={draft.media} />
     </Page>
   );
 }

@@ -1,40 +1,24 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 
-import { Panel, Row, Sheet, Stack, Touch } from '@/components/ui';
+import { Panel, Row, Sheet, Touch } from '@/components/ui';
 import type { MediaItem } from '@/domain/media/media.types';
 
 import { mediaName, MediaTile } from './MediaTile';
 import { MediaViewer } from './MediaViewer';
 
-type MediaTilesProps = {
-  items: MediaItem[];
-  disabled?: boolean;
-  below?(item: MediaItem, name: string): ReactNode;
-};
+type OpeningTileProps = { item: MediaItem; name: string; disabled?: boolean };
 
-/** One item opens at a time, so there is never more than one player. */
-export function MediaTiles({ items, disabled, below }: MediaTilesProps) {
-  const [openId, setOpenId] = useState<string | null>(null);
-  const open = items.find((item) => item.id === openId);
+/** Its sheet covers the other tiles, so there is never more than one player. */
+export function OpeningTile({ item, name, disabled }: OpeningTileProps) {
+  const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <Row wraps>
-        {items.map((item, index) => (
-          <Stack gap="xs" key={item.id}>
-            <Touch
-              disabled={disabled}
-              name={mediaName(item, index)}
-              onPress={() => setOpenId(item.id)}
-            >
-              <MediaTile item={item} />
-            </Touch>
-            {below?.(item, mediaName(item, index))}
-          </Stack>
-        ))}
-      </Row>
-      {open && (
-        <Sheet onClose={() => setOpenId(null)} title={mediaName(open, items.indexOf(open))}>
-          <MediaViewer item={open} />
+      <Touch disabled={disabled} name={name} onPress={() => setOpen(true)}>
+        <MediaTile item={item} />
+      </Touch>
+      {isOpen && (
+        <Sheet onClose={() => setOpen(false)} title={name}>
+          <MediaViewer item={item} />
         </Sheet>
       )}
     </>
@@ -44,7 +28,11 @@ export function MediaTiles({ items, disabled, below }: MediaTilesProps) {
 export function MediaGallery({ items }: { items: MediaItem[] }) {
   return (
     <Panel title="Media">
-      <MediaTiles items={items} />
+      <Row wraps>
+        {items.map((item, index) => (
+          <OpeningTile item={item} key={item.id} name={mediaName(item, index)} />
+        ))}
+      </Row>
     </Panel>
   );
 }

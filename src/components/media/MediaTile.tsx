@@ -6,7 +6,7 @@ import { Icon, Txt } from '@/components/ui';
 import { formatDuration, KIND_NAMES } from '@/domain/media/media';
 import type { MediaItem } from '@/domain/media/media.types';
 import { useMediaUri } from '@/hooks/useMediaUri';
-import { corner, palettes } from '@/theme';
+import { corner, usePalette } from '@/theme';
 
 const ICONS = { photo: 'image-outline', video: 'videocam-outline', audio: 'mic-outline' } as const;
 
@@ -29,19 +29,19 @@ export function Photo({ uri, fit, onError }: PhotoProps) {
   );
 }
 
-export function MediaTile({ item }: { item: MediaItem }) {
+export function MediaTile({ item, isRemoved }: { item: MediaItem; isRemoved?: boolean }) {
   const uri = useMediaUri(item.fileUri);
   const [isBroken, setBroken] = useState(false);
-  const fault = uri === null ? 'Missing' : isBroken ? 'No preview' : null;
+  const fault = isRemoved ? 'Removed' : uri === null ? 'Missing' : isBroken ? 'No preview' : null;
   const caption = item.durationS === null ? KIND_NAMES[item.kind] : formatDuration(item.durationS);
   return (
-    <View style={styles.tile}>
+    <View style={[styles.tile, { backgroundColor: usePalette().well }]}>
       {item.kind === 'photo' && uri && !fault ? (
         <Photo fit="cover" onError={() => setBroken(true)} uri={uri} />
       ) : (
         <>
           <Icon
-            name={fault ? 'alert-circle-outline' : ICONS[item.kind]}
+            name={fault && !isRemoved ? 'alert-circle-outline' : ICONS[item.kind]}
             size={28}
             tone={fault ? 'amber' : 'blue'}
           />
@@ -57,7 +57,6 @@ export function MediaTile({ item }: { item: MediaItem }) {
 const styles = StyleSheet.create({
   tile: {
     alignItems: 'center',
-    backgroundColor: palettes.light.well,
     borderRadius: corner.md,
     height: 88,
     justifyContent: 'center',

@@ -21,7 +21,12 @@ export function AppShell() {
         {isReady && (
           <Stack
             screenLayout={covering.screenLayout}
-            screenOptions={{ headerShown: false, presentation: covering.presentation }}
+            screenOptions={{
+              headerShown: false,
+              presentation: covering.presentation,
+              // From iOS 26, dragging a map to the right would step back.
+              fullScreenGestureEnabled: false,
+            }}
           />
         )}
         {error !== undefined && (

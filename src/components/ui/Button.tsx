@@ -41,7 +41,13 @@ export function Button({
   );
 }
 
-type RoundButtonProps = { name: string; icon: IconName; undoes?: boolean; onPress(): void };
+type RoundButtonProps = {
+  name: string;
+  icon: IconName;
+  disabled?: boolean;
+  undoes?: boolean;
+  onPress(): void;
+};
 
 export function RoundButton({ icon, ...rest }: RoundButtonProps) {
   const palette = usePalette();

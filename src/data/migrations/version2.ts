@@ -57,6 +57,8 @@ const schema = `
   INSERT INTO drafts (id, version, json) SELECT id, 1, json FROM draft;
   DROP TABLE draft;
 
+  CREATE TABLE pendingScrub (id INTEGER PRIMARY KEY CHECK (id = 1));
+
   ALTER TABLE settings ADD azimuthErrorDeg REAL NOT NULL DEFAULT 5;
   ALTER TABLE settings ADD mapLayer TEXT NOT NULL DEFAULT 'terrain';
   ALTER TABLE settings ADD lastExportAt TEXT;`;

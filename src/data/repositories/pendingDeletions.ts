@@ -1,7 +1,7 @@
-import { IN_LIST, selectAll, withDb } from '../connection';
+import { IN_LIST, selectAll, inTransaction } from '../connection';
 
 export const addPendingDeletions = (fileUris: string[]) =>
-  withDb((db) =>
+  inTransaction((db) =>
     db.runAsync(
       'INSERT INTO pendingDeletions (fileUri) SELECT value FROM json_each(?)',
       JSON.stringify(fileUris),
@@ -20,11 +20,11 @@ export async function readPendingDeletions() {
 }
 
 export const logFailedDeletion = (fileUri: string, message: string) =>
-  withDb((db) =>
+  inTransaction((db) =>
     db.runAsync('UPDATE pendingDeletions SET lastError = ? WHERE fileUri = ?', message, fileUri),
   );
 
 export const clearPendingDeletions = (fileUris: string[]) =>
-  withDb((db) =>
+  inTransaction((db) =>
     db.runAsync(`DELETE FROM pendingDeletions WHERE fileUri ${IN_LIST}`, JSON.stringify(fileUris)),
   );

@@ -11,6 +11,7 @@ import {
   type BearingRow,
   type ObservationRow,
 } from '../rows';
+import { oweScrub } from './scrub';
 
 /** Newest first. Ids that no longer exist are left out. */
 export function readRecords(ids: string[]): Promise<ObservationRecord[]> {
@@ -92,6 +93,7 @@ export function eraseRecord(id: string) {
     await dropMedia(db, 'observationId = ?', id);
     await db.runAsync('DELETE FROM observations WHERE id = ?', id);
     await db.runAsync('DELETE FROM drafts WHERE id = ?', id);
+    await oweScrub(db);
   });
 }
 
@@ -99,10 +101,6 @@ export function eraseEverything() {
   return inTransaction(async (db) => {
     await dropMedia(db, 'TRUE');
     await db.execAsync('DELETE FROM observations; DELETE FROM drafts; DELETE FROM settings');
+    await oweScrub(db);
   });
 }
-
-/** `secure_delete` blanks deleted text in the file, but the write-ahead log keeps older copies. */
-export const emptyLog = () => withDb((db) => db.execAsync('PRAGMA wal_checkpoint(TRUNCATE)'));
-
-export const shrinkFile = () => withDb((db) => db.execAsync('VACUUM'));

@@ -1,6 +1,6 @@
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings/settings.types';
 
-import { selectAll, upsert, withDb } from '../connection';
+import { selectAll, upsert, inTransaction } from '../connection';
 
 export async function readSettings(): Promise<Settings> {
   const [settings] = await selectAll<Settings>(
@@ -10,4 +10,4 @@ export async function readSettings(): Promise<Settings> {
 }
 
 export const writeSettings = (settings: Settings) =>
-  withDb((db) => upsert(db, 'settings', { id: 1, ...settings }));
+  inTransaction((db) => upsert(db, 'settings', { id: 1, ...settings }));

@@ -20,6 +20,7 @@ export function newDraft(type: ObservationType, world: World, makeId: () => stri
     form: { subject: '', count: '1', behaviour: '', notes: '', ...wallTimeOf(observedAt) },
     media: [],
     removedMedia: [],
+    mediaNotices: [],
     awaitsShot: false,
     step: isPlaced ? 'form' : 'observer',
     entryId: entry.id,
@@ -46,6 +47,7 @@ export function draftOfRecord(record: ObservationRecord): Draft {
     },
     media,
     removedMedia: [],
+    mediaNotices: [],
     awaitsShot: false,
     step: 'form',
     entryId: record.bearingId ?? id,
@@ -60,7 +62,10 @@ export const hasWork = (draft: Draft) =>
 
 /** It outlives its screen. A quick capture's place and time are worth that by themselves. */
 export const isOpen = (draft: Draft) =>
-  hasWork(draft) || draft.awaitsShot || (draft.step === 'form' && !draft.createdAt);
+  hasWork(draft) ||
+  draft.awaitsShot ||
+  draft.mediaNotices.length > 0 ||
+  (draft.step === 'form' && !draft.createdAt);
 
 /** When the wait for a fresh fix ends; 0 if there is none. */
 export const provisionalUntilMs = ({ entries }: Draft) =>

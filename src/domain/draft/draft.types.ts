@@ -10,7 +10,7 @@ import type {
 } from '../bearing/bearing.types';
 import type { DistanceText } from '../bearing/distance';
 import type { LatLon, Refusal } from '../geo';
-import type { MediaItem } from '../media/media.types';
+import type { MediaItem, MediaNotice } from '../media/media.types';
 import type { ObservationType } from '../observation/observation.types';
 import type { FormText } from '../observation/observation.validation';
 import type { Settings } from '../settings/settings.types';
@@ -68,6 +68,8 @@ export type Draft = {
   media: MediaItem[];
   /** Taken out, but not yet for good. */
   removedMedia: MediaItem[];
+  /** Stored with the draft, since slow media can fail after the user has left it. */
+  mediaNotices: MediaNotice[];
   /** The camera or the gallery is open for this draft. */
   awaitsShot: boolean;
   step: Step;
@@ -117,4 +119,5 @@ export type DraftEvent =
   | { type: 'fillForm'; change: Partial<FormText> }
   | { type: 'addMedia'; item: MediaItem }
   | { type: 'removeMedia' | 'restoreMedia'; mediaId: string }
+  | { type: 'noteMedia'; notices: MediaNotice[] }
   | { type: 'awaitShot'; isAwaited: boolean };

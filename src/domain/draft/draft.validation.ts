@@ -103,6 +103,7 @@ export const draftSchema: z.ZodType<Draft> = z.object({
   form: z.record(z.enum(['subject', 'count', 'behaviour', 'notes', 'date', 'time']), z.string()),
   media,
   removedMedia: media,
+  mediaNotices: z.array(z.object({ text: z.string(), isLoss: z.boolean() })),
   awaitsShot: z.boolean(),
   step,
   entryId: z.string(),

@@ -88,6 +88,8 @@ function apply(draft: Draft, event: DraftEvent, world: World): Draft {
     case 'removeMedia':
     case 'restoreMedia':
       return moveMedia(draft, event.mediaId, event.type === 'removeMedia');
+    case 'noteMedia':
+      return { ...draft, mediaNotices: event.notices };
     case 'awaitShot':
       return { ...draft, awaitsShot: event.isAwaited };
     default:

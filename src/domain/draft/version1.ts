@@ -92,6 +92,7 @@ export function draftOfVersion1(old: Version1Draft, settings: DeclinationSetting
     ...{ id, type, createdAt, observedAt, form, media },
     entries: entries.map((entry) => ({ ...entry, isSaved: createdAt !== null })),
     removedMedia: [],
+    mediaNotices: [],
     // The update may have come while the camera was open.
     awaitsShot: old.step === 'form',
     ...visitOf(old.step),

@@ -1,6 +1,6 @@
 import { LIMITS } from '@/config/limits';
 
-import type { CapturedMedia, MediaKind } from './media.types';
+import type { CapturedMedia, MediaKind, RecordingEnding } from './media.types';
 
 export const KIND_NAMES: Record<MediaKind, string> = {
   photo: 'Photo',
@@ -62,13 +62,38 @@ export function obstacleToAdding(itemCount: number, freeBytes: number | null): s
   return null;
 }
 
-export function lengthFault({ kind, durationS }: CapturedMedia): string | null {
-  const minutes = kind === 'video' ? LIMITS.videoMinutes : LIMITS.audioMinutes;
-  // A camera that stops at the limit overshoots it by a few frames.
-  return durationS !== null && durationS > minutes * 60 + 1
-    ? `${KIND_NAMES[kind]} can be at most ${minutes} minutes long; this one is ${formatDuration(durationS)}.`
+/** A camera that stops at the limit overshoots it by a few frames. */
+const overlength = ({ kind, durationS }: CapturedMedia) =>
+  kind === 'video' && durationS !== null && durationS > LIMITS.videoMinutes * 60 + 1
+    ? formatDuration(durationS)
     : null;
+
+/** For a gallery pick, which is still in the gallery after its refusal. */
+export function lengthFault(picked: CapturedMedia): string | null {
+  const length = overlength(picked);
+  return (
+    length && `Video can be at most ${LIMITS.videoMinutes} minutes long; this one is ${length}.`
+  );
 }
+
+/** For a camera that did not stop at the limit, as on Android. */
+export function longShotNotice(shot: CapturedMedia): string | null {
+  const length = overlength(shot);
+  return (
+    length &&
+    `This video is ${length} long, over the limit of ${LIMITS.videoMinutes} minutes. It is kept, since it cannot be taken again.`
+  );
+}
+
+const ENDINGS = {
+  limit: `The recording stopped at the limit of ${LIMITS.audioMinutes} minutes.`,
+  left: 'The recording stopped when you left the app.',
+  interrupted: 'The recording was stopped by a call or another app.',
+  error: 'The recording was stopped by an error of the recorder.',
+};
+
+export const describeEnding = (ending: Exclude<RecordingEnding, 'stopped'>, isKept: boolean) =>
+  `${ENDINGS[ending]} ${isKept ? 'What it holds is kept.' : 'Nothing was kept.'}`;
 
 export function formatDuration(seconds: number): string {
   const whole = Math.round(seconds);

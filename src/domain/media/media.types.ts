@@ -17,3 +17,8 @@ export type CapturedMedia = Pick<MediaItem, 'kind' | 'durationS'> & {
   uri: string;
   mimeType: string | null;
 };
+
+/** `isLoss` if something was not added. */
+export type MediaNotice = { text: string; isLoss: boolean };
+
+export type RecordingEnding = 'stopped' | 'limit' | 'left' | 'interrupted' | 'error';

@@ -5,10 +5,17 @@ import { LIMITS } from '@/config/limits';
 import { groupDigits } from '../geo';
 import { withWallTime } from './time';
 
+/** Control characters and zero-width spaces come with pasted text, and SQLite ends a text at a NUL. */
+const UNSEEN = /[\0-\x08\x0e-\x1f\x7f\u200b\u2060\ufeff]/g;
+/** Not a space, a joiner, a mark of direction, a variation selector or a blank filler. */
+const VISIBLE =
+  /[^\s\x80-\x9f\xad\u034f\u061c\u115f\u1160\u180e\u200c-\u200f\u202a-\u202e\u2061-\u206f\u2800\u3164\ufe00-\ufe0f\uffa0]/;
+
 /** Counts characters as people do, an emoji as one. */
 const text = (max: number) =>
   z
     .string()
+    .overwrite((value) => value.replace(UNSEEN, ''))
     .trim()
     .refine(
       (value) => value.length <= 2 * max && [...value].length <= max,
@@ -18,7 +25,7 @@ const text = (max: number) =>
 const COUNT_RULE = `Type a whole number from 1 to ${LIMITS.maxCount}.`;
 
 const fields = z.object({
-  subject: text(LIMITS.subjectChars).min(1, 'Name the species or subject.'),
+  subject: text(LIMITS.subjectChars).regex(VISIBLE, 'Name the species or subject.'),
   count: z
     .string()
     .trim()

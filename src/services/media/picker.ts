@@ -20,14 +20,24 @@ function capturedOf(result: ImagePicker.ImagePickerResult): CapturedMedia[] {
   });
 }
 
+let isPicking = false;
+
+/** While it still copies one pick, Android's picker answers the next as if the user had cancelled. */
+async function pick(open: () => Promise<ImagePicker.ImagePickerResult>) {
+  if (isPicking && Platform.OS === 'android')
+    throw new Error('The phone is still copying an earlier pick. Try again in a moment.');
+  isPicking = true;
+  return capturedOf(await open().finally(() => (isPicking = false)));
+}
+
 export const askForCamera = async () => (await ImagePicker.requestCameraPermissionsAsync()).granted;
 
 /** Android's camera app records sound under its own permission; iOS needs ours. */
 export const videoNeedsMicrophone = () => Platform.OS === 'ios';
 
-export const openCamera = async (kind: 'photo' | 'video') =>
-  capturedOf(
-    await ImagePicker.launchCameraAsync({
+export const openCamera = (kind: 'photo' | 'video') =>
+  pick(() =>
+    ImagePicker.launchCameraAsync({
       mediaTypes: kind === 'photo' ? 'images' : 'videos',
       quality: QUALITY,
       videoMaxDuration: LIMITS.videoMinutes * 60,
@@ -35,9 +45,9 @@ export const openCamera = async (kind: 'photo' | 'video') =>
   );
 
 /** The system's picker needs no permission. */
-export const openGallery = async (selectionLimit: number) =>
-  capturedOf(
-    await ImagePicker.launchImageLibraryAsync({
+export const openGallery = (selectionLimit: number) =>
+  pick(() =>
+    ImagePicker.launchImageLibraryAsync({
       mediaTypes: ['images', 'videos'],
       quality: QUALITY,
       allowsMultipleSelection: true,

@@ -54,7 +54,7 @@ const JOBS = {
     const id = begin(app);
     await addMedia(app, id);
     // Media that could not be added is reported, and the user then decides.
-    if (app.useDraftStore.getState().mediaFaults.length === 0)
+    if (app.draftOf(id).mediaNotices.length === 0)
       await app.saveDraft(id, someValues({ subject: 'Kite' }));
   },
   async edit(app, [record]) {
@@ -62,7 +62,7 @@ const JOBS = {
     app.removeMedia(id, record.media[0].id);
     app.dispatch(id, { type: 'typeAzimuth', text: '10' });
     await addMedia(app, id);
-    if (app.useDraftStore.getState().mediaFaults.length === 0)
+    if (app.draftOf(id).mediaNotices.length === 0)
       await app.saveDraft(id, someValues({ subject: 'Kite' }));
   },
   delete: (app, [record]) => app.deleteRecord(record),
@@ -174,10 +174,14 @@ describe('an export', () => {
   test('never mixes with another of the same minute, and holds every stored field but no device path', async () => {
     const app = await withTwoRecords();
     await (await runExport(app)).share();
+    const [first] = sharedArchives();
     await app.deleteRecord((await allRecords(app))[0]);
+    // It held the deleted record.
+    expect(exportedFiles()).toEqual([]);
+    phone.shared = [];
     await (await runExport(app)).share();
 
-    const [first, second] = sharedArchives();
+    const [second] = sharedArchives();
     expect([Object.keys(first).length, Object.keys(second).length]).toEqual([9, 7]);
     const json = strFromU8(second['observations.json']);
     const [{ bearings, ...record }] = await allRecords(app);

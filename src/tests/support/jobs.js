@@ -12,6 +12,7 @@ export async function launchJobs(fault = null) {
       'endDraft',
       'dispatch',
       'media',
+      'recording',
       'deletion',
       'exportRecords',
       'turns',

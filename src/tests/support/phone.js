@@ -31,6 +31,8 @@ function newPhone() {
     lagMs: {},
     /** Those of the app's recorders that hold the microphone. */
     recorders: new Set(),
+    /** `prepare` throws, or `empty` writes nothing. */
+    recorderFault: null,
     audioInput: 'MicrophoneBuiltIn',
     zipTruncates: false,
     shared: [],
@@ -38,7 +40,7 @@ function newPhone() {
     clipboard: '',
     haptics: 0,
     operations: [],
-    /** `{ at, halts }` breaks the operation with that number; `{ name }` each one that matches. */
+    /** `{ at, halts }` breaks the operation with that number; `{ name }` each one that matches, with a `message` if given. */
     fault: null,
     isHalted: false,
   };
@@ -54,7 +56,7 @@ function operationGate() {
     const number = phone.operations.push(name) - 1;
     if (fault?.at === number || fault?.name?.test(name)) {
       phone.isHalted = Boolean(fault.halts);
-      throw new Error('disk I/O error');
+      throw new Error(fault.message ?? 'disk I/O error');
     }
   };
 }

@@ -63,34 +63,82 @@ const picker = {
 
 let audioMode = {};
 
-class Recorder {
+const INPUTS = [
+  { type: 'MicrophoneBuiltIn', uid: 'Built-In Microphone' },
+  { type: 'BluetoothHFP', uid: '00:11-tsco' },
+  { type: 'USBAudio', uid: 'usb' },
+];
+
+/** `phone.recorders` holds it from `record` until it stops or is released. */
+class AudioRecorder {
   listeners = new Set();
   startedMs = null;
-  uri = null;
+  recordedMs = 0;
+  uri = cacheFile('Audio', 'm4a', '');
+  input = globalThis.phone.audioInput;
 
-  async prepareToRecordAsync() {
-    this.uri = cacheFile('Audio', 'm4a', '');
+  constructor({ audioQuality, audioEncoder }) {
+    if (!(isIos() ? audioQuality : audioEncoder)) throw new Error('The options are not flat');
   }
 
-  record({ forDuration }) {
+  async prepareToRecordAsync() {
+    await lag('prepare');
+    if (globalThis.phone.recorderFault === 'prepare') throw new Error('Failed to prepare recorder');
+  }
+
+  getCurrentInput = async () => INPUTS.find(({ type }) => type === this.input);
+  getAvailableInputs = () => INPUTS.map(({ uid }) => ({ uid }));
+  setInput = (chosen) => void (this.input = INPUTS.find(({ uid }) => uid === chosen).type);
+
+  record() {
     if (!audioMode.allowsRecording || !audioMode.playsInSilentMode)
       throw new Error('Recording is not allowed');
     this.startedMs = Date.now();
-    this.timer = setTimeout(() => this.stop(), forDuration * 1000);
+    globalThis.phone.recorders.add(this);
   }
 
   getStatus() {
-    return { durationMillis: this.startedMs === null ? 0 : Date.now() - this.startedMs };
+    const isRecording = this.startedMs !== null;
+    const durationMillis = isRecording ? Date.now() - this.startedMs : this.recordedMs;
+    return { isRecording, durationMillis };
+  }
+
+  /** A call pauses it, with no event. */
+  interrupt() {
+    this.recordedMs = this.getStatus().durationMillis;
+    this.startedMs = null;
+  }
+
+  /** Android reports an end and goes on. iOS stops, forgets the duration and names another file. */
+  fail() {
+    if (isIos()) {
+      this.finishFile();
+      this.uri = cacheFile('Audio', 'm4a', '');
+    }
+    this.emit({ isFinished: true, hasError: true });
+  }
+
+  finishFile() {
+    if (!globalThis.phone.recorders.delete(this)) return;
+    Object.assign(this, { startedMs: null, recordedMs: 0 });
+    const file = fileURLToPath(this.uri);
+    if (fs.existsSync(file) && globalThis.phone.recorderFault !== 'empty')
+      fs.writeFileSync(file, this.bytes ?? randomBytes(3000));
   }
 
   async stop() {
-    if (this.isReleased || this.startedMs === null)
-      throw new Error('The recorder is not recording');
-    clearTimeout(this.timer);
-    this.startedMs = null;
-    fs.writeFileSync(fileURLToPath(this.uri), randomBytes(3000));
-    this.listeners.forEach((listener) => listener({ isFinished: true }));
+    if (this.isReleased) throw new Error('The recorder was released');
+    this.finishFile();
+    await lag('stop');
+    this.emit({ isFinished: true, hasError: false });
   }
+
+  release() {
+    this.isReleased = true;
+    globalThis.phone.recorders.delete(this);
+  }
+
+  emit = (status) => [...this.listeners].forEach((listener) => listener(status));
 
   addListener(_, listener) {
     this.listeners.add(listener);
@@ -109,14 +157,12 @@ function play(uri) {
 
 function audio({ useEffect, useState }) {
   return {
-    RecordingPresets: { HIGH_QUALITY: {} },
+    RecordingPresets: {
+      HIGH_QUALITY: { ios: { audioQuality: 127 }, android: { audioEncoder: 'aac' } },
+    },
+    AudioModule: { AudioRecorder },
     requestRecordingPermissionsAsync: async () => ask('microphone'),
     setAudioModeAsync: async (mode) => void (audioMode = mode),
-    useAudioRecorder() {
-      const [recorder] = useState(() => new Recorder());
-      useEffect(() => () => void Object.assign(recorder, { isReleased: true }), [recorder]);
-      return recorder;
-    },
     useAudioPlayer(uri) {
       const [status, setStatus] = useState({ playing: false, currentTime: 0, duration: 0 });
       const change = (next) => setStatus((before) => ({ ...before, ...next }));

@@ -31,9 +31,12 @@ class NativeDatabase {
 
 class NativeStatement {
   async runAsync({ db }, params) {
+    this.hasFailed = true;
     operate(this.sql);
-    this.prepared.bind(Object.values(params));
+    // A bound text ends at its first NUL.
+    this.prepared.bind(Object.values(params).map((value) => value?.split?.('\0')[0] ?? value));
     const firstRowValues = this.prepared.step() ? this.prepared.get() : [];
+    this.hasFailed = false;
     return { firstRowValues, changes: db.getRowsModified(), lastInsertRowId: 0 };
   }
 
@@ -53,6 +56,8 @@ class NativeStatement {
 
   async finalizeAsync() {
     this.prepared.free();
+    // SQLite reports a failed step again here, which a browser does in these words.
+    if (this.hasFailed) throw new Error('Error finalizing statement');
   }
 }
 

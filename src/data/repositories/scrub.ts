@@ -1,0 +1,15 @@
+import { withDb, type Db } from '../connection';
+
+/** For the transaction that deletes, so that the debt outlives a crash. */
+export const oweScrub = (db: Db) => db.execAsync('INSERT OR IGNORE INTO pendingScrub VALUES (1)');
+
+/**
+ * Rewrites the file if records were deleted. `secure_delete` blanks their rows at once, but misses
+ * the copies that page splits left behind, and those in the write-ahead log.
+ */
+export const scrubDatabase = () =>
+  withDb(async (db) => {
+    const isOwed = await db.getFirstAsync('SELECT 1 FROM pendingScrub');
+    if (isOwed) await db.execAsync('VACUUM; DELETE FROM pendingScrub');
+    await db.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
+  });
