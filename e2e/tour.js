@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { PHOTO, VIDEO } from './media';
 
 async function bearingSteps(user, look) {
@@ -148,6 +150,13 @@ async function logbook(user, look) {
   await user.tab('Capture');
   await user.tap('Settings', 'Manual');
   await look('settings');
+  await user.attach(
+    'Restore from ZIP',
+    path.join(__dirname, '../src/tests/fixtures/release-0.1.0.zip'),
+  );
+  await user.sees('Already here');
+  await look('restore');
+  await user.tap('Back');
   await user.tap('Delete all data', 'Continue');
   await look('delete-all');
   await user.tap('Cancel', 'Auto', 'Back');

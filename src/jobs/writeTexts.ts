@@ -37,10 +37,13 @@ export async function writeTexts(
     let count = 0;
     for await (const { records, missing } of batches) {
       if (records.length === 0) continue;
-      for (const { text, file, later } of outputs) {
-        await file.append(text.rows(records, { missing, isFirst: count === 0 }));
-        await later?.append(text.laterRows?.(records) ?? '');
-      }
+      const facts = { missing, isFirst: count === 0 };
+      await Promise.all(
+        outputs.flatMap(({ text, file, later }) => [
+          file.append(text.rows(records, facts)),
+          later?.append(text.laterRows?.(records) ?? ''),
+        ]),
+      );
       count += records.length;
     }
 

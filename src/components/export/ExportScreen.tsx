@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { Answer, Button, Cluster, Fact, NextStep, Notice, Page, Panel, Txt } from '@/components/ui';
+import { LIMITS } from '@/config/limits';
 import { formatBytes } from '@/domain/media/media';
 import { countOf } from '@/domain/observation/record';
 import { useExport } from '@/hooks/useExport';
@@ -78,6 +79,12 @@ export function ExportScreen() {
         <ListNotice
           lines={result.missing}
           title={`${countOf(result.missing.length, 'missing media file')} left out`}
+        />
+      )}
+      {ids.length > LIMITS.restoreRecords && (
+        <Notice
+          text="For a backup, export them in parts: filter the list by date."
+          title={`A restore takes at most ${countOf(LIMITS.restoreRecords, 'observation')}`}
         />
       )}
       {openCount > 0 && (

@@ -69,7 +69,10 @@ export function RestoreScreen() {
         : state.stage === 'ready' && hasChanges(state.tally)
           ? { label: 'Restore', onPress: () => void confirmRestore() }
           : { label: 'Restore from ZIP', onPress: () => void run(chooseArchive) };
-    return <Button label={label} onPress={onPress} variant="primary" />;
+    // The second half of a double tap on Restore must not leave the report unread.
+    return (
+      <Button label={label} onPress={onPress} undoes={state.stage === 'done'} variant="primary" />
+    );
   }
 
   const refusal = error ?? (state.stage === 'refused' ? state.error : undefined);

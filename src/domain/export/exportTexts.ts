@@ -1,7 +1,7 @@
 import type { ObservationRecord } from '../observation/observation.types';
 import { bearingsCsvHeader, bearingsCsvRows, csvHeader, csvRows } from './csv';
 import { JSON_NAME, MANIFEST_NAME, manifestJson, recordJson } from './exportFiles';
-import { GPX_END, GPX_START, gpxLines, gpxWaypoint } from './gpx';
+import { GPX_END, GPX_START, gpxTracks, gpxWaypoints } from './gpx';
 
 type BatchFacts = { missing: ReadonlySet<string>; isFirst: boolean };
 
@@ -18,8 +18,8 @@ export type ExportText = {
 export const GPX_TEXT: ExportText = {
   name: 'observations.gpx',
   start: GPX_START,
-  rows: (records) => records.map(gpxWaypoint).join(''),
-  laterRows: (records) => records.map(gpxLines).join(''),
+  rows: gpxWaypoints,
+  laterRows: gpxTracks,
   end: () => GPX_END,
 };
 

@@ -22,7 +22,13 @@ const builder = new XmlBuilder({
   attributeNamePrefix: '@',
   suppressEmptyNode: true,
 });
-const lineOf = (element: object) => `${builder.build(element).replace(UNWRITABLE, '')}\n`;
+
+/** Each element ends its line. */
+const xmlOf = (tag: string, elements: object[]) =>
+  builder
+    .build({ [tag]: elements })
+    .replace(UNWRITABLE, '')
+    .replaceAll(`</${tag}>`, '$&\n');
 
 export const GPX_START = `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="Bird Observation Bearing" xmlns="http://www.topografix.com/GPX/1/1" xmlns:bob="urn:bird-observation-bearing:gpx:1">
@@ -36,7 +42,7 @@ function attributesOf({ lat, lon }: LatLon) {
 }
 
 /** Map apps show only the description; GIS programs make columns of the extensions. */
-export function gpxWaypoint(record: ObservationRecord): string {
+function waypointOf(record: ObservationRecord) {
   const position = positionOf(record);
   const radiusM = record.uncertaintyRadiusM;
   const description = [
@@ -46,37 +52,36 @@ export function gpxWaypoint(record: ObservationRecord): string {
     record.behaviour && `Behaviour: ${record.behaviour}`,
     record.notes,
   ];
-  return lineOf({
-    wpt: {
-      ...attributesOf(position),
-      time: new Date(record.observedAt).toISOString(),
-      name: record.subject,
-      desc: description.filter(Boolean).join('\n'),
-      type: record.type,
-      extensions: {
-        'bob:id': record.id,
-        'bob:count': record.count,
-        'bob:radiusM': radiusM === null ? undefined : roundTo(radiusM, 1),
-      },
+  return {
+    ...attributesOf(position),
+    time: new Date(record.observedAt).toISOString(),
+    name: record.subject,
+    desc: description.filter(Boolean).join('\n'),
+    type: record.type,
+    extensions: {
+      'bob:id': record.id,
+      'bob:count': record.count,
+      'bob:radiusM': radiusM === null ? undefined : roundTo(radiusM, 1),
     },
-  });
+  };
 }
 
 /**
  * Each bearing along its azimuth, as far as the target is from its observer. They are tracks, since
  * map apps bend a route to the roads.
  */
-export function gpxLines(record: ObservationRecord): string {
-  const lines = record.bearings.map(({ place, azimuth }, index, { length }) => {
+function tracksOf(record: ObservationRecord) {
+  return record.bearings.map(({ place, azimuth }, index, { length }) => {
     const { distanceM } = courseBetween(place, positionOf(record));
     const end = projectTarget(place, trueAzimuth(azimuth), distanceM);
-    return lineOf({
-      trk: {
-        name: `${record.subject}, bearing${length > 1 ? ` ${index + 1}` : ''}`,
-        desc: `${describeTrueAzimuth(azimuth)}, ${formatMetres(roundTo(distanceM, 1))}`,
-        trkseg: { trkpt: [place, end].map(attributesOf) },
-      },
-    });
+    return {
+      name: `${record.subject}, bearing${length > 1 ? ` ${index + 1}` : ''}`,
+      desc: `${describeTrueAzimuth(azimuth)}, ${formatMetres(roundTo(distanceM, 1))}`,
+      trkseg: { trkpt: [place, end].map(attributesOf) },
+    };
   });
-  return lines.join('');
 }
+
+export const gpxWaypoints = (records: ObservationRecord[]) => xmlOf('wpt', records.map(waypointOf));
+
+export const gpxTracks = (records: ObservationRecord[]) => xmlOf('trk', records.flatMap(tracksOf));

@@ -5,7 +5,7 @@ import Papa from 'papaparse';
 
 import { trueAzimuth } from '@/domain/bearing/azimuth';
 import { bearingsCsvRows, csvRows } from '@/domain/export/csv';
-import { GPX_END, GPX_START, gpxLines, gpxWaypoint } from '@/domain/export/gpx';
+import { GPX_END, GPX_START, gpxTracks, gpxWaypoints } from '@/domain/export/gpx';
 import { courseBetween, projectTarget } from '@/domain/geo';
 import { positionOf } from '@/domain/observation/record';
 import { MalformedJson, readJsonArray } from '@/domain/restore/jsonArray';
@@ -15,7 +15,7 @@ import { anyRecord } from '../support/logbooks';
 import { holds } from '../support/random';
 
 function readBack(record) {
-  const text = GPX_START + gpxWaypoint(record) + gpxLines(record) + GPX_END;
+  const text = GPX_START + gpxWaypoints([record]) + gpxTracks([record]) + GPX_END;
   const errorHandler = (level, message) => {
     throw new Error(message);
   };
