@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { Button, Cluster, ConfirmSheet, Notice } from '@/components/ui';
+import { Answer, Button, Cluster, ConfirmSheet } from '@/components/ui';
 import { messageOf } from '@/domain/errors';
 import { extentOf, recordMapShapes } from '@/domain/map/shapes';
 import { positionOf } from '@/domain/observation/record';
@@ -44,7 +44,7 @@ export function DetailActions({ record }: RecordProps) {
           }
         />
       </Cluster>
-      {shareNote && <Notice title={shareNote} tone="blue" />}
+      {shareNote && <Answer title={shareNote} tone="blue" />}
       <OpenInMaps point={positionOf(record)} />
       <Cluster>
         <Button

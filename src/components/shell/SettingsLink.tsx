@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Button, Txt } from '@/components/ui';
+import { Answer, Button } from '@/components/ui';
 import { messageOf } from '@/domain/errors';
 import { system } from '@/services/system/system';
 
@@ -15,7 +15,7 @@ export function SettingsLink({ page = 'app' }: SettingsLinkProps) {
         label="Open settings"
         onPress={() => void system.openSettings(page).catch(messageOf).then(setHelp)}
       />
-      {help && <Txt variant="small">{help}</Txt>}
+      {help && <Answer title={help} tone="blue" />}
     </>
   );
 }
