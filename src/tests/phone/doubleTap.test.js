@@ -54,6 +54,7 @@ describe('a double tap', () => {
     phone.nextPick = [photo(), photo(), photo()];
     await user.tap('Pick from gallery');
     await user.doubleTap('Remove Photo 1', 'Put back Photo 1');
+    expect(user.count(/^Put back/)).toBe(1);
     await user.doubleTap('Remove Photo 2', 'Remove Photo 3');
     await user.tap('Save');
     expect(count('media')).toBe(1);
@@ -63,6 +64,7 @@ describe('a double tap', () => {
     const user = await atTheForm();
     await user.doubleTap('Record audio', 'Stop recording');
     expect(phone.recorders.size).toBe(1);
+    await user.tap('Save');
   });
 
   test('on Create ZIP does not cancel it', async () => {
