@@ -39,6 +39,12 @@ export function startEdit(record: ObservationRecord): string {
   return record.id;
 }
 
+/** What has waited once is not dropped without a question, even if nothing was typed into it. */
+export function resume(draftId: string): string {
+  dispatch(draftId, { type: 'keep' });
+  return draftId;
+}
+
 export function resumeAt(draftId: string, step?: Step, entryId?: string): string {
   dispatch(draftId, { type: 'enterAt', step, entryId });
   return draftId;

@@ -8,7 +8,7 @@ import { useCompassCondition, useGps } from '@/hooks/useSensors';
 import { compassWarnings, useDeclinationLine } from '../compass/CompassWarnings';
 import { Coordinates } from '../position/Coordinates';
 
-const ACCURACY_NAMES = { high: 'High', medium: 'Medium', low: 'Low', unknown: 'Unknown' };
+const ACCURACY_NAMES = { high: 'High', medium: 'Medium', low: 'Low', unknown: 'Not known' };
 
 export function FixCard() {
   const { fix } = useGps();

@@ -7,7 +7,7 @@ import { distanceOf } from '@/domain/draft/entry';
 import { canAddBearing } from '@/domain/draft/nextDraft';
 import { dispatch } from '@/jobs/dispatch';
 import { discardDraft } from '@/jobs/endDraft';
-import { resumeAt, resumeWithBearing } from '@/jobs/startDraft';
+import { resume, resumeAt, resumeWithBearing } from '@/jobs/startDraft';
 
 import { describeDiscard } from '../draft/LeaveSheet';
 import { SubjectChips } from '../draft/SubjectChips';
@@ -43,7 +43,12 @@ export function OpenActions({ draft, onOpen }: OpenActionsProps) {
       />
       <SubjectChips onChoose={name} typed={form.subject} />
       {!isWaitingForDistance && (
-        <Button icon="play" label="Resume" onPress={() => onOpen(() => id)} variant="primary" />
+        <Button
+          icon="play"
+          label="Resume"
+          onPress={() => onOpen(() => resume(id))}
+          variant="primary"
+        />
       )}
       {lacksDistance && (
         <Button

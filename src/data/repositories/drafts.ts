@@ -2,7 +2,7 @@ import { isOpen } from '@/domain/draft/draft';
 import type { Draft } from '@/domain/draft/draft.types';
 import { DRAFT_VERSION, draftSchema } from '@/domain/draft/draft.validation';
 
-import { IN_LIST, selectAll, upsert, withDb } from '../connection';
+import { IN_LIST, inTransaction, selectAll, upsert } from '../connection';
 
 type DraftRow = { id: string; version: number; json: string | null };
 
@@ -24,7 +24,7 @@ export async function readDrafts() {
 }
 
 const setAside = (ids: string[]) =>
-  withDb((db) =>
+  inTransaction((db) =>
     db.runAsync(
       `UPDATE drafts SET isSetAside = 1, id = 'set aside ' || rowid WHERE id ${IN_LIST}`,
       JSON.stringify(ids),
@@ -33,7 +33,7 @@ const setAside = (ids: string[]) =>
 
 /** Asks for the draft when its turn comes, so it never writes an outdated one. */
 export const writeDraft = (id: string, latest: () => Draft | undefined) =>
-  withDb((db) => {
+  inTransaction((db) => {
     const draft = latest();
     return draft && isOpen(draft)
       ? upsert(db, 'drafts', { id, version: DRAFT_VERSION, json: JSON.stringify(draft) })

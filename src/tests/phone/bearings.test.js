@@ -117,6 +117,13 @@ describe('open bearings', () => {
     expect(count('drafts')).toBe(0);
   });
 
+  test('an interrupted quick capture is not lost by a look at it', async () => {
+    await (await launchApp()).startQuick();
+    const user = await launchApp();
+    await user.tap(/^Unnamed, .* Quick capture$/, 'Resume', 'Back', 'Keep for later');
+    user.sees('1 open');
+  });
+
   test('Keep for later stays, and says why, at 100 or if the draft cannot be stored', async () => {
     jest.spyOn(console, 'warn').mockImplementation(() => {});
     const app = await launchJobs();

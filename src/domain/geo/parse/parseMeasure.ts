@@ -1,2 +1,0 @@
-export { parseAngle, parseAzimuth, parseDeclination } from './parseAngle';
-export { parseDistance } from './parseDistance';
