@@ -1,38 +1,43 @@
-import { readNames, readPoints, readSummary } from '@/data/repositories/listing';
-import type { Viewport } from '@/domain/map/map.types';
-import { indexRecords } from '@/domain/map/recordIndex';
-import { recordShapes, seqsToName } from '@/domain/map/recordShapes';
+import { readSummary } from '@/data/repositories/listing';
+import { readOverview } from '@/data/repositories/mapRecords';
+import { isInView } from '@/domain/map/camera';
+import type { MapShapes, Viewport } from '@/domain/map/map.types';
 import type { DateRange } from '@/domain/observation/observation.types';
+import { readMapScene } from '@/jobs/mapScene';
 
 import { useLoaded } from './useLoaded';
 
-/** All coordinates are loaded once. Each view then reads only the subjects that it shows. */
+/** Like the list's first page, the first view is loaded in the background after launch. */
 export function useMapRecords(range: DateRange, view: Viewport | null, selectedId: string) {
-  const points = useLoaded(range, async () => indexRecords(await readPoints(range)));
-  const index = points.isCurrent ? points.data : undefined;
+  const overview = useLoaded(range, () => readOverview(range), { isEager: true });
+  const callout = useLoaded(
+    [selectedId, range],
+    async () => (selectedId ? readSummary(selectedId, range) : undefined),
+    { isEager: true },
+  );
+  const selected = callout.data?.id === selectedId ? callout.data : undefined;
 
-  async function readScene() {
-    if (!index || !view) return undefined;
-    const selected = selectedId ? await readSummary(selectedId, range) : undefined;
-    const arrangement = index.arrange(view, selected?.seq);
-    return {
-      ...recordShapes(arrangement, await readNames(seqsToName(arrangement)), view),
-      countInView: arrangement.countInView,
-      selected,
-      /** The selected record, if it was deleted or its date is filtered out. */
-      goneId: selected ? '' : selectedId,
-    };
-  }
-  const scene = useLoaded<Awaited<ReturnType<typeof readScene>>>(
-    [range, view, selectedId, Boolean(index)],
-    async (previous) => (await readScene()) ?? previous,
+  const request =
+    overview.isCurrent && callout.isCurrent && overview.data && view
+      ? { range, view, few: overview.data.few, selectedSeq: selected?.seq }
+      : null;
+  const scene = useLoaded<(MapShapes & { isEmpty: boolean }) | undefined>(
+    request && [range, view, selected?.seq],
+    async (previous) => {
+      if (!request) return previous;
+      const shapes = await readMapScene(request);
+      return { ...shapes, isEmpty: !shapes.markers.some(({ at }) => isInView(request.view, at)) };
+    },
+    { isEager: request !== null },
   );
 
-  const { error, retry } = points.error ? points : scene;
+  const { error, retry } = [overview, callout].find((loaded) => loaded.error) ?? scene;
   return {
-    index: points.data,
+    overview: overview.data,
     scene: scene.data,
-    isCurrent: Boolean(index) && scene.isCurrent,
+    selected,
+    /** The selected record was deleted, or its date is filtered out. */
+    isSelectedGone: selectedId !== '' && callout.isCurrent && !callout.error && !selected,
     error,
     retry,
   };

@@ -5,6 +5,7 @@ import { gridLines, scaleBar, type GridLine } from '@/domain/map/graticule';
 import type { MapShapes, Pixel, Viewport } from '@/domain/map/map.types';
 import { SVG_FONT, usePalette } from '@/theme';
 
+import { GridGlyphs } from './GridGlyphs';
 import { areaFill, strokeOf } from './inks';
 
 const pathOf = (pixels: Pixel[]) =>
@@ -22,12 +23,15 @@ function labelSpot({ axis, path: [start] }: GridLine, view: Viewport): Pixel | n
     : null;
 }
 
-type GridDrawingProps = Required<Omit<MapShapes, 'markers'>> & { view: Viewport };
+type GridDrawingProps = Required<MapShapes> & { view: Viewport };
 
-export function GridDrawing({ view, lines, areas }: GridDrawingProps) {
+export function GridDrawing({ view, markers, lines, areas }: GridDrawingProps) {
   const palette = usePalette();
   const grid = gridLines(view);
   const scale = scaleBar(view);
+  // The thin lines can be thousands, and all look alike: they share one path.
+  const thin = lines.filter(({ isThin }) => isThin);
+  const strokes = [thin, ...lines.filter(({ isThin }) => !isThin).map((line) => [line])];
   return (
     <Svg aria-hidden height={view.height} width={view.width}>
       <Path
@@ -46,11 +50,13 @@ export function GridDrawing({ view, lines, areas }: GridDrawingProps) {
           testID="map-area"
         />
       ))}
-      {lines.map((line) => {
+      {strokes.map((alike) => {
+        const [line] = alike;
+        if (!line) return null;
         const { color, width, dashes } = strokeOf(line, palette);
         return (
           <Path
-            d={pathOf(toPixelPath(view, line.points))}
+            d={alike.map(({ points }) => pathOf(toPixelPath(view, points))).join('')}
             fill="none"
             key={line.id}
             stroke={color}
@@ -87,6 +93,7 @@ export function GridDrawing({ view, lines, areas }: GridDrawingProps) {
           N
         </Text>
       </G>
+      <GridGlyphs markers={markers} view={view} />
     </Svg>
   );
 }

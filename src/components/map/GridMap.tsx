@@ -15,7 +15,7 @@ export function GridMap(props: RendererProps) {
   const { view, markers, lines, areas, isInteractive, draggableId, onMove, onGesture, onPick } =
     props;
   const [isDragging, setDragging] = useState(false);
-  const drawing = <GridDrawing areas={areas} lines={lines} view={view} />;
+  const drawing = <GridDrawing areas={areas} lines={lines} markers={markers} view={view} />;
   if (!isInteractive) {
     return (
       <>

@@ -1,62 +1,68 @@
-import { Fragment } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { pixelsIn } from '@/domain/map/camera';
+import { isInView, pixelsIn } from '@/domain/map/camera';
 import { LABEL_HEIGHT_PX } from '@/domain/map/markerLayout';
-import { TOUCH_PX } from '@/theme';
+import { corner, TOUCH_PX, usePalette } from '@/theme';
 
 import type { RendererProps } from './map.types';
-import { MarkerGlyph, MarkerLabel } from './MarkerGlyph';
+import { MarkerLabel } from './MarkerGlyph';
 
-export function GridMarkers({ view, markers, onMarkerPress }: RendererProps) {
+type MarkersProps = Pick<RendererProps, 'view' | 'markers' | 'onMarkerPress'>;
+
+/** Unseen, over the drawn glyphs: what a finger and a screen reader meet. */
+const TouchAreas = memo(function TouchAreas({ view, markers, onMarkerPress }: MarkersProps) {
+  const pressedLook = { backgroundColor: usePalette().outline, opacity: 0.4 };
   const pixelOf = pixelsIn(view);
   return markers.map((marker) => {
-    const { id, kind, name, label, isSelected, touchPx = TOUCH_PX } = marker;
-    const { x, y } = pixelOf(marker.at);
-    if (x < -TOUCH_PX || y < -TOUCH_PX || x > view.width + TOUCH_PX || y > view.height + TOUCH_PX)
-      return null;
+    const { id, at, kind, name, touchPx = TOUCH_PX } = marker;
+    if (!isInView(view, at, TOUCH_PX)) return null;
+    const { x, y } = pixelOf(at);
     const box = { left: x - touchPx / 2, top: y - touchPx / 2, width: touchPx, height: touchPx };
-    const glyph = <MarkerGlyph count={marker.seqs?.length} isSelected={isSelected} kind={kind} />;
-    return (
-      <Fragment key={id}>
-        {label && (
-          <MarkerLabel
-            label={label}
-            name={name}
-            style={[
-              styles.label,
-              { left: x + label.dx - label.width / 2, top: y + label.dy - LABEL_HEIGHT_PX / 2 },
-            ]}
-          />
-        )}
-        {onMarkerPress && kind !== 'me' ? (
-          // Not the kit's Touch, whose least size would reach over the neighbours.
-          <Pressable
-            aria-label={name}
-            onPress={() => onMarkerPress(marker)}
-            role="button"
-            style={({ pressed }) => [styles.marker, box, pressed && styles.pressed]}
-          >
-            {glyph}
-          </Pressable>
-        ) : (
-          <View
-            accessible
-            aria-label={name}
-            role="img"
-            style={[styles.marker, box, styles.untouchable]}
-          >
-            {glyph}
-          </View>
-        )}
-      </Fragment>
+    return onMarkerPress && kind !== 'me' ? (
+      // Not the kit's Touch, whose least size would reach over the neighbours.
+      <Pressable
+        aria-label={name}
+        key={id}
+        onPress={() => onMarkerPress(marker)}
+        role="button"
+        style={({ pressed }) => [styles.placed, box, pressed && [styles.round, pressedLook]]}
+      />
+    ) : (
+      <View
+        accessible
+        aria-label={name}
+        key={id}
+        role="img"
+        style={[styles.placed, box, styles.untouchable]}
+      />
     );
   });
+});
+
+/** The markers' names and touch areas. The areas can be hundreds, so no frame waits for them. */
+export function GridMarkers(props: MarkersProps) {
+  const { view, markers } = props;
+  const lagging = useDeferredValue(props);
+  const pixelOf = pixelsIn(view);
+  return (
+    <>
+      {markers.map(({ id, at, name, label }) => {
+        if (!label) return null;
+        const { x, y } = pixelOf(at);
+        const spot = {
+          left: x + label.dx - label.width / 2,
+          top: y + label.dy - LABEL_HEIGHT_PX / 2,
+        };
+        return <MarkerLabel key={id} label={label} name={name} style={[styles.placed, spot]} />;
+      })}
+      <TouchAreas {...lagging} />
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
-  marker: { alignItems: 'center', justifyContent: 'center', position: 'absolute' },
-  label: { position: 'absolute' },
-  pressed: { opacity: 0.6 },
+  placed: { position: 'absolute' },
+  round: { borderRadius: corner.round },
   untouchable: { pointerEvents: 'none' },
 });

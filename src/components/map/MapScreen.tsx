@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Page, RoundButton, Row, Stack } from '@/components/ui';
 import type { MapMarker, Viewport } from '@/domain/map/map.types';
+import { closerView } from '@/domain/map/recordShapes';
 import { markerAt } from '@/domain/map/shapes';
 import { ANY_DATE } from '@/domain/observation/observation.types';
 import { countOf } from '@/domain/observation/record';
@@ -27,9 +28,13 @@ function RecordsMap() {
   const [view, setView] = useState<Viewport | null>(null);
   const [selectedId, setSelectedId] = useState('');
   const [listed, setListed] = useState<ListedRecords | null>(null);
-  const { index, scene, isCurrent, error, retry } = useMapRecords(range, view, selectedId);
+  const { overview, scene, selected, isSelectedGone, error, retry } = useMapRecords(
+    range,
+    view,
+    selectedId,
+  );
   const focus = useRecordsStore((state) => state.mapFocus);
-  const camera = useMapFrame(focus?.points ?? index?.extent);
+  const camera = useMapFrame(focus?.points ?? overview?.extent);
 
   const [shownFocus, setShownFocus] = useState<typeof focus>(null);
   if (focus && focus !== shownFocus) {
@@ -37,18 +42,18 @@ function RecordsMap() {
     setRange(ANY_DATE);
     setSelectedId(focus.id);
     camera.fitAgain();
-  } else if (isCurrent && selectedId && selectedId === scene?.goneId) setSelectedId('');
-  const selected = scene?.selected?.id === selectedId ? scene.selected : null;
+  } else if (isSelectedGone) setSelectedId('');
 
   function select(id: string) {
     setSelectedId(id);
     camera.stopLocating();
   }
 
-  function onMarkerPress({ id, kind, seqs }: MapMarker) {
+  function onMarkerPress(marker: MapMarker) {
+    const { id, kind, seqs } = marker;
     if (kind === 'target') select(id);
-    if (!seqs || !index || !view) return;
-    const closer = kind === 'cluster' && index.closerView(seqs, view);
+    if (!seqs || !view) return;
+    const closer = kind === 'cluster' && closerView(marker, view);
     if (closer) camera.moveTo(closer);
     else setListed({ seqs, where: kind === 'cluster' ? 'at this spot' : 'from here' });
   }
@@ -65,7 +70,8 @@ function RecordsMap() {
     camera.fitAgain();
   }
 
-  const isAllOutOfView = Boolean(index?.count) && scene?.countInView === 0;
+  const isAllOutOfView = Boolean(overview?.count) && scene?.isEmpty;
+  const count = `${countOf(overview?.count ?? 0, 'observation')}${isAllOutOfView ? ', out of view' : ''}`;
   return (
     <Page
       corner={
@@ -74,9 +80,7 @@ function RecordsMap() {
         </View>
       }
       scrolls={false}
-      subtitle={
-        index && `${countOf(index.count, 'observation')}${isAllOutOfView ? ', out of view' : ''}`
-      }
+      subtitle={overview ? count : 'Loading…'}
       title="Map"
     >
       {error && <LoadFailure error={error} retry={retry} />}
@@ -99,11 +103,9 @@ function RecordsMap() {
         onPick={() => select('')}
         onViewChange={setView}
       />
-      {selected && (
-        <Row>
-          <Stack grows>
-            <ObservationRow onPress={openRecord} row={selected} />
-          </Stack>
+      {selectedId !== '' && (
+        <Row style={styles.callout}>
+          <Stack grows>{selected && <ObservationRow onPress={openRecord} row={selected} />}</Stack>
           <RoundButton icon="close" name="Close" onPress={() => select('')} />
         </Row>
       )}
@@ -112,4 +114,8 @@ function RecordsMap() {
   );
 }
 
-const styles = StyleSheet.create({ dates: { maxWidth: '52%' } });
+const styles = StyleSheet.create({
+  dates: { maxWidth: '52%' },
+  // Room for any row before it has loaded, so that the map changes its size only once.
+  callout: { minHeight: 98 },
+});

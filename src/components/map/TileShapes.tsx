@@ -103,7 +103,7 @@ export function TileShapes(props: RendererProps) {
           zIndex={index + 1}
         >
           <View collapsable={false} style={[styles.box, { width: side, height: side }]}>
-            <MarkerGlyph count={seqs?.length} isSelected={isSelected} kind={kind} />
+            <MarkerGlyph marker={marker} />
           </View>
         </Marker>
       );

@@ -1,4 +1,5 @@
-import type { MapLine } from '@/domain/map/map.types';
+import type { MapLine, MapMarker } from '@/domain/map/map.types';
+import { GLYPH_PX } from '@/domain/map/markerLayout';
 import type { Palette } from '@/theme';
 
 const DASHES_PX = [6, 6];
@@ -12,3 +13,14 @@ export function strokeOf({ kind, isThin }: MapLine, palette: Palette) {
 
 /** See-through, by the last two digits. */
 export const areaFill = (palette: Palette) => `${palette.coral}29`;
+
+/** How both renderers draw a marker. A target is a square of this size on its corner, the rest are discs. */
+export function glyphOf({ kind, isSelected }: MapMarker, { blue, card, coral, text }: Palette) {
+  if (isSelected) return { size: 26, fill: coral, rim: text, rimWidth: 3 };
+  if (kind === 'me') return { size: 26, fill: card, rim: blue, rimWidth: 5 };
+  if (kind === 'cluster') return { size: GLYPH_PX, fill: text, rim: card, rimWidth: 1 };
+  return { size: 18, fill: kind === 'target' ? coral : blue, rim: card, rimWidth: 2 };
+}
+
+export const countText = ({ seqs = [] }: MapMarker) =>
+  seqs.length < 1000 ? String(seqs.length) : `${Math.round(seqs.length / 1000)}k`;

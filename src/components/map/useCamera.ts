@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { LatLon } from '@/domain/geo';
-import { fitted, keptClear, showsLineIn } from '@/domain/map/camera';
+import { fitted, isInView, keptClear } from '@/domain/map/camera';
 import type { Camera, Framing, Size, Viewport } from '@/domain/map/map.types';
 
 /** The camera fits the points whenever the key changes, and is the user's in between. */
@@ -46,7 +46,7 @@ export function useCamera(frame: Frame | null, selected: LatLon | undefined) {
   const [lastOccasion, setLastOccasion] = useState(occasion);
   if (occasion !== lastOccasion) {
     setLastOccasion(occasion);
-    if (isHeld && view && selected && showsLineIn(view, JUST_OUT_OF_VIEW_PX)(selected, selected))
+    if (isHeld && view && selected && isInView(view, selected, JUST_OUT_OF_VIEW_PX))
       move((from) => keptClear(from, selected));
   }
 

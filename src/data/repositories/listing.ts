@@ -1,5 +1,3 @@
-import type { RecordPoint } from '@/domain/map/recordIndex';
-import type { RecordNames } from '@/domain/map/recordShapes';
 import {
   NO_FILTER,
   type DateRange,
@@ -21,7 +19,7 @@ const BY_TIME = 'observations INDEXED BY observations_by_time';
 
 type Condition = [sql: string, ...params: (string | number)[]];
 
-function where(filter: ObservationFilter, after?: ObservationSummary) {
+export function where(filter: ObservationFilter, after?: ObservationSummary) {
   const conditions: Condition[] = [['TRUE']];
   // instr() has no wildcards, so % and _ are plain text.
   const search = searchKey(filter.search);
@@ -66,7 +64,7 @@ export async function readMatchCount(filter: ObservationFilter) {
 }
 
 /** Many values as one JSON array, which crosses from SQLite several times faster than rows do. */
-async function selectArray<T>(sql: string, params: (string | number)[]) {
+export async function selectArray<T>(sql: string, params: (string | number)[]) {
   const [row] = await selectAll<{ json: string }>(sql, params);
   return JSON.parse(row?.json ?? '[]') as T[];
 }
@@ -81,38 +79,6 @@ export function readIds(filter: ObservationFilter) {
 
 export const hasRecords = async () =>
   (await selectAll('SELECT 1 FROM observations LIMIT 1')).length > 0;
-
-// Whole numbers are the quickest to print and to parse.
-const SCALE = 1e7;
-const placesAsJson = (lat: string, lon: string) =>
-  `json_group_array(json_array(seq, CAST(${lat} * ${SCALE} AS INTEGER), CAST(${lon} * ${SCALE} AS INTEGER))) AS json`;
-
-export async function readPoints(range: DateRange): Promise<RecordPoint[]> {
-  const { sql, params } = where({ ...NO_FILTER, ...range });
-  const [targets = [], observers = []] = (
-    await selectAll<{ json: string }>(
-      `SELECT ${placesAsJson('targetLat', 'targetLon')} FROM observations ${sql}
-       UNION ALL
-       SELECT ${placesAsJson('observerLat', 'observerLon')}
-       FROM bearings b CROSS JOIN observations o ON o.id = b.observationId`,
-      params,
-    )
-  ).map(({ json }) => JSON.parse(json) as [seq: number, lat: number, lon: number][]);
-  const points = new Map<number, RecordPoint>();
-  for (const [seq, lat, lon] of targets)
-    points.set(seq, { seq, lat: lat / SCALE, lon: lon / SCALE, observers: [] });
-  for (const [seq, lat, lon] of observers)
-    points.get(seq)?.observers.push({ lat: lat / SCALE, lon: lon / SCALE });
-  return [...points.values()];
-}
-
-export async function readNames(seqs: number[]): Promise<RecordNames> {
-  const rows = await selectArray<[seq: number, id: string, subject: string]>(
-    `SELECT json_group_array(json_array(seq, id, subject)) AS json FROM observations WHERE seq ${IN_LIST}`,
-    [JSON.stringify(seqs)],
-  );
-  return new Map(rows.map(([seq, id, subject]) => [seq, { id, subject }]));
-}
 
 export async function readRecentSubjects(): Promise<string[]> {
   const rows = await selectAll<{ subject: string }>(

@@ -131,23 +131,7 @@ export function boundsOf(view: Viewport, marginPx = 0) {
   };
 }
 
-/** Tells whether any part of a short line is in view. A point is a line to itself. */
-export function showsLineIn(view: Viewport, marginPx = 0) {
-  const { east, south, north } = boundsOf(view, marginPx);
-  const halfWidth = east - view.lon;
-  const halfHeight = (north - south) / 2;
-  const { abs } = Math;
-  return (from: LatLon, to: LatLon) => {
-    // Half the line, and its middle as seen from the view's.
-    const dx = wrap180(to.lon - from.lon) / 2;
-    const dy = (to.lat - from.lat) / 2;
-    const x = wrap180(from.lon + dx - view.lon);
-    const y = from.lat + dy - (south + halfHeight);
-    // They meet unless there is a gap east to west, north to south or square to the line.
-    return (
-      abs(x) <= halfWidth + abs(dx) &&
-      abs(y) <= halfHeight + abs(dy) &&
-      abs(x * dy - y * dx) <= halfWidth * abs(dy) + halfHeight * abs(dx)
-    );
-  };
+export function isInView(view: Viewport, point: LatLon, marginPx = 0) {
+  const { x, y } = toPixel(view, point);
+  return Math.min(x, y, view.width - x, view.height - y) >= -marginPx;
 }

@@ -12,6 +12,8 @@ export type MapMarker = {
   label?: MapLabel;
   /** The rows of the records that a group or an observer stands for. */
   seqs?: number[];
+  /** Points that frame a group's records. */
+  corners?: LatLon[];
   /** The side of its touch area, where neighbours leave less than a fingertip. */
   touchPx?: number;
   isSelected?: boolean;

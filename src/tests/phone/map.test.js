@@ -1,4 +1,7 @@
 import { projectTarget } from '@/domain/geo';
+import { fitted } from '@/domain/map/camera';
+import { closerView } from '@/domain/map/recordShapes';
+import { ANY_DATE } from '@/domain/observation/observation.types';
 
 import { launchApp } from '../support/app';
 import { aRecord, BERN } from '../support/factories';
@@ -71,7 +74,7 @@ describe('the camera', () => {
       fireGestureHandler,
       getByGestureTestId,
     } = require('react-native-gesture-handler/jest-utils');
-    const fitted = user.spotOf('Kite');
+    const spot = user.spotOf('Kite');
     await user.does(() =>
       fireGestureHandler(getByGestureTestId('map-pan'), [
         { translationX: 0 },
@@ -79,9 +82,9 @@ describe('the camera', () => {
         { translationX: 50 },
       ]),
     );
-    expect(user.spotOf('Kite')[0]).toBe(fitted[0] + 50);
+    expect(user.spotOf('Kite')[0]).toBe(spot[0] + 50);
     await user.tap('Kite');
-    expect(user.spotOf('Kite')).toEqual(fitted);
+    expect(user.spotOf('Kite')).toEqual(spot);
   });
 
   test('"Locate me" without permission keeps the view, and speaks of nothing else', async () => {
@@ -114,7 +117,7 @@ test('two bearings from one hide have their lines and names, and the hide lists 
   const user = await openMap(bearing('Kite', '90'), bearing('Owl', '98'));
   const hidden = { includeHiddenElements: true };
   const map = require('expo-router/testing-library').within(user.screen.getByTestId('map'));
-  expect(map.getAllByTestId('map-measure', hidden)).toHaveLength(2);
+  expect(map.getByTestId('map-measure', hidden).props.d.match(/M/g)).toHaveLength(2);
   expect(map.getAllByText(/^(Kite|Owl)$/, hidden)).toHaveLength(2);
   await user.tap('Observer of 2 observations');
   user.sees('2 observations from here');
@@ -135,6 +138,51 @@ test('a row gives the distance, direction and ±, and each bearing has its line'
   expect(user.count(/^Wren, Quick, .* items$/)).toBe(1);
 });
 
+describe('a large log', () => {
+  const SIZE = { width: 328, height: 490 };
+  const many = (count, make) => Array.from({ length: count }, (_, index) => make(index));
+
+  async function withLog(records) {
+    const app = await launchJobs();
+    for (const record of records) await app.writeRecord(record);
+    const { readMapScene } = require('@/jobs/mapScene');
+    return {
+      overview: await require('@/data/repositories/mapRecords').readOverview(ANY_DATE),
+      sceneAt: (camera, more) =>
+        readMapScene({ range: ANY_DATE, view: { ...camera, ...SIZE }, few: null, ...more }),
+    };
+  }
+
+  test('200 records in view have their lines, also if only their hide is; among 201 only the selected one', async () => {
+    const { sceneAt } = await withLog([
+      ...many(200, (deg) => aRecord({}, { azimuth: String(deg) })),
+      aRecord({ observedAt: '2020-01-06T09:00:00+01:00' }),
+      ...many(5, () => aRecord({}, { at: { lat: 47.5, lon: 8.5 } })),
+    ]);
+    for (const zoom of [13, 18]) {
+      const thisYear = await sceneAt({ ...BERN, zoom }, { range: { from: '2027-01-01', to: '' } });
+      expect(thisYear.lines).toHaveLength(200);
+      expect(thisYear.markers[0].name).toBe('Observer of 200 observations');
+    }
+    const { lines, markers } = await sceneAt({ ...BERN, zoom: 13 }, { selectedSeq: 7 });
+    expect([lines.length, markers.at(-1).isSelected]).toEqual([1, true]);
+    const grouped = markers.flatMap(({ kind, seqs }) => (kind === 'cluster' ? seqs : []));
+    expect([grouped.length, grouped.includes(7)]).toEqual([200, false]);
+  });
+
+  test('it is framed across the antimeridian, and records at one spot are listed', async () => {
+    const { overview, sceneAt } = await withLog([
+      ...many(210, () => quick('Petrel', { lat: -17, lon: 179.5 })),
+      quick('Noddy', { lat: -16, lon: -179.5 }),
+    ]);
+    const view = { ...fitted(overview.extent, SIZE), ...SIZE };
+    expect([overview.count, view.zoom > 7]).toEqual([211, true]);
+    const { markers } = await sceneAt(view);
+    expect(markers.map(({ name }) => name)).toEqual(['210 observations', 'Noddy']);
+    expect(closerView(markers[0], view)).toBeNull();
+  });
+});
+
 describe('filters', () => {
   test('the chip shows the dates, and a callout goes when its record leaves them', async () => {
     const wren = quick('Wren');
@@ -151,13 +199,30 @@ describe('filters', () => {
     expect([user.count('Wren'), user.count(/^Wren, /)]).toEqual([1, 0]);
   });
 
-  test('the list counts its matches, beyond the first page too', async () => {
+  test('the list counts its matches, and "Delete all data" clears every filter and the camera', async () => {
     const user = await openMap(...Array.from({ length: 45 }, () => quick('Wren')), quick('Owl'));
-    await user.tap('Observations');
+    await user.tap('Zoom in', 'Dates');
+    await user.pick('To', '2027-01-05T12:00');
+    await user.tap('Apply', 'Observations');
     await user.fill({ Search: 'wren' });
     user.sees('45 matches');
     await user.tap('Bearing');
     user.sees('0 matches');
+
+    await user.tap(
+      'Capture',
+      'Settings',
+      'Delete all data',
+      'Continue',
+      'Delete everything',
+      'Back',
+    );
+    await user.store(quick('Robin', FAR, '2027-01-06T08:00:00+01:00'));
+    await user.tap('Observations');
+    user.sees('Robin', 'Newest first');
+    await user.tap('Map');
+    await user.wait();
+    expect(user.count('Robin')).toBe(1);
   });
 });
 
