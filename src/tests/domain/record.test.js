@@ -174,14 +174,14 @@ test('CSV keeps text as text and numbers as numbers', () => {
     { subject: '=1+1', behaviour: '@home', notes: '-2\n"+3", ü' },
     { type: 'quick', at: { lat: -33.9, lon: -70.6 } },
   );
-  const csv = csvHeader() + csvRows([record, aRecord()]);
+  const csv = csvHeader() + csvRows([record, aRecord()], new Set());
   expect(csv).toMatch(/^\ufeffid,type,.*\r\n/);
   expect(csv).toContain(',-33.9,-70.6,,,10,');
   expect(Papa.parse(csv, { header: true, skipEmptyLines: true }).data).toMatchObject([
     {
       subject: "'=1+1",
       behaviour: "'@home",
-      notes: '\'-2\n"+3", ü',
+      notes: `'-2\n"'+3", ü`,
       localDate: '2027-01-06',
       localTime: '09:00',
       azimuthDeg: '',

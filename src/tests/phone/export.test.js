@@ -59,11 +59,13 @@ test('every bearing is in the JSON and in bearings.csv, and the manifest names t
   ]);
 });
 
-test('only the latest export is kept', async () => {
+test('only the latest export is kept, and none once a record is deleted', async () => {
   const app = await freshApp([withPhotos('Dipper', [9]), withPhotos('Wren', [9])]);
   await exportAll(app);
   await exportAll(app);
   expect(workFilesOn()).toHaveLength(1);
+  await app.deleteRecord((await app.readRecords(await app.readIds(NO_FILTER)))[0]);
+  expect(workFilesOn()).toEqual([]);
 });
 
 test('the GPX of several batches has all waypoints before the first line, alone as in the ZIP', async () => {
