@@ -1,4 +1,5 @@
 import { readMediaOf, readPartOwners, readUpdateTimes } from '@/data/repositories/restore';
+import { isOpen } from '@/domain/draft/draft';
 import { throwIfCancelled } from '@/domain/errors';
 import { JSON_NAME, MANIFEST_NAME } from '@/domain/export/exportFiles';
 import { describeRecord } from '@/domain/export/naming';
@@ -37,7 +38,11 @@ export type RestorePlan = {
 
 /** Saving the edit would overwrite what was restored, and drop its media. */
 export const BEING_EDITED = 'it is being edited here; save or discard that, then restore again';
-export const isBeingEdited = (id: string) => draftOf(id) !== undefined;
+
+export function isBeingEdited(id: string) {
+  const draft = draftOf(id);
+  return draft !== undefined && isOpen(draft);
+}
 
 async function unpackText(archive: OpenArchive, entry: Entry, path: string, signal: AbortSignal) {
   const damaged = await archive.unpack([{ ...entry, path }], signal);

@@ -152,7 +152,9 @@ describe('merging', () => {
       records.map((one) => ({ ...one, count: 2, updatedAt: LATER })),
     );
     await store(app, records);
-    app.startEdit(records[0]);
+    app.dispatch(app.startEdit(records[0]), { type: 'fillForm', change: { notes: 'Singing' } });
+    // An edit that was only looked at is no obstacle.
+    app.startEdit(records[2]);
     const { drafts } = app.useDraftStore.getState();
     expect((await preview(zip)).tally.newer).toBe(2);
     await store(app, [{ ...records[1], count: 5, updatedAt: '2027-03-01T00:00:00.000Z' }]);
