@@ -12,7 +12,7 @@ const DATABASE_FILE = 'observations.db';
 const queue = pLimit(1);
 let connection: Db | null = null;
 
-/** Not the library's helper: a full disk rolls back by itself, and its ROLLBACK then hides the cause. */
+/** In place of expo-sqlite's helper: on a full disk SQLite rolls back by itself, and the helper's failing ROLLBACK hides the cause. */
 async function transact<T>(db: Db, work: (db: Db) => Promise<T>): Promise<T> {
   await db.execAsync('BEGIN IMMEDIATE');
   try {
@@ -42,7 +42,7 @@ async function prepare(db: Db) {
       await convert?.(db);
     });
   }
-  // Not sooner: SQLite rebuilds a table only with them off.
+  // After the migrations, since SQLite can rebuild a table only with foreign keys off.
   await db.execAsync('PRAGMA foreign_keys = ON');
 }
 
@@ -67,7 +67,7 @@ export const withDb = <T>(work: (db: Db) => Promise<T>): Promise<T> =>
     try {
       return await work((connection ??= await connect()));
     } catch (error) {
-      // Only then: on a phone whose disk is full, a new connection might not even read.
+      // Other errors keep the connection: with a full disk, a new one might not even open.
       if (breaksConnection(error)) {
         await close(connection);
         connection = null;
@@ -106,5 +106,5 @@ export async function upsertAll(db: Db, table: string, rows: Row[]) {
     await upsert(db, table, ...rows.slice(start, start + ROWS_PER_STATEMENT));
 }
 
-/** Follows a column, and takes a list of any length as one JSON parameter. */
+/** For `WHERE id ${IN_LIST}`: takes a list of any length as one JSON parameter. */
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';

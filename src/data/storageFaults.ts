@@ -16,7 +16,7 @@ export function keepFirstErrors(db: SQLiteDatabase) {
   };
 }
 
-/** A browser throws this right through SQLite, whose statement then stays open for good. */
+/** In a browser this error bypasses SQLite, whose statement then stays open and blocks every commit. */
 export const breaksConnection = (error: unknown) => messageOf(error).includes('QuotaExceededError');
 
 const WORDS: [RegExp, string][] = [

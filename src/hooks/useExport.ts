@@ -13,7 +13,7 @@ import { useLoaded } from './useLoaded';
 export function useExport(ids: string[]) {
   const estimate = useLoaded(ids.length, () => estimateExport(ids));
   const [running, setRunning] = useState<ExportKind | null>(null);
-  const [share, setShare] = useState(0);
+  const [fraction, setFraction] = useState(0);
   const [result, setResult] = useState<ExportResult | null>(null);
   const { run, error } = useAction();
   const controller = useRef<AbortController | null>(null);
@@ -24,10 +24,10 @@ export function useExport(ids: string[]) {
     controller.current = new AbortController();
     const { signal } = controller.current;
     setResult(null);
-    setShare(0);
+    setFraction(0);
     setRunning(kind);
     // Whole percents, so that thousands of files do not mean thousands of renders.
-    const onProgress = (done: number) => setShare(Math.round(done * 100) / 100);
+    const onProgress = (done: number) => setFraction(Math.round(done * 100) / 100);
     const made = await exportRecords(ids, { signal, onProgress }, kind).finally(() =>
       setRunning(null),
     );
@@ -37,7 +37,7 @@ export function useExport(ids: string[]) {
 
   return {
     estimatedBytes: estimate.data,
-    progress: running && { kind: running, share },
+    progress: running && { kind: running, fraction },
     result,
     error: error ?? estimate.error,
     create: (kind: ExportKind) => void run(() => create(kind)),

@@ -9,9 +9,9 @@ import type { Progress } from '@/services/files/archives.types';
 import { workFiles } from '@/services/files/workFiles';
 
 import { BEING_EDITED, isBeingEdited, type RestorePlan } from './inspectArchive';
-import { inTurn } from './turns';
+import { withRecordsLock } from './locks';
 
-/** A group's files are unpacked together and moved in during one turn, which a Save may wait for. */
+/** A group's files are unpacked together and moved in under the records' lock, which a Save may wait for. */
 const GROUP_FILES = 16;
 const GROUP_BYTES = 64_000_000;
 /** For the progress bar: a byte of records takes as long as this many of media. */
@@ -57,7 +57,7 @@ async function restoreGroup(
     .map((file) => ({ ...file, path: pathOf(file) }));
   const damaged = new Set(wanted.length > 0 ? await archive.unpack(wanted, signal) : []);
 
-  await inTurn(async () => {
+  await withRecordsLock(async () => {
     throwIfCancelled(signal);
     const due = await stillDue(group, tally);
     const isSound = (file: WantedFile) => !damaged.has(file.name);

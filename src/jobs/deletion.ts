@@ -8,25 +8,25 @@ import { bumpRevision, forgetBrowsing } from '@/store/recordsStore';
 import { useSettings } from '@/store/settingsStore';
 
 import { sweepFiles } from './sweep';
-import { inTurn, tidy } from './turns';
+import { ignoreFailure, withRecordsLock } from './locks';
 
 /** Scrubbing holds the database, so the screens load first. */
 const SCRUB_DELAY_MS = 1000;
 
 export const deleteRecord = (record: ObservationRecord) =>
-  inTurn(async () => {
+  withRecordsLock(async () => {
     await eraseRecord(record.id);
     dropDraft(record.id);
-    await tidy(sweepFiles());
+    await ignoreFailure(sweepFiles());
     // An export that is still in the cache may hold the record.
-    await tidy(archives.remove());
+    await ignoreFailure(archives.remove());
     bumpRevision();
-    setTimeout(() => void tidy(scrubDatabase()), SCRUB_DELAY_MS);
+    setTimeout(() => void ignoreFailure(scrubDatabase()), SCRUB_DELAY_MS);
   });
 
 /** Resolves to how many files resisted; they are tried again at the next launch. */
 export const deleteAllData = () =>
-  inTurn(async () => {
+  withRecordsLock(async () => {
     await archives.remove();
     await eraseEverything();
     useDraftStore.setState(useDraftStore.getInitialState());

@@ -15,13 +15,13 @@ import { untilIdle, workOn } from './draftWork';
 import { worldNow } from './liveReadings';
 import { stopRecording } from './recording';
 import { sweepLater } from './sweep';
-import { inTurn, tidy } from './turns';
+import { ignoreFailure, withRecordsLock } from './locks';
 
 /** A Save that beat the GPS does not wait for it: the fresh fix goes into the record instead. */
 async function correctWithFreshFix(draft: Draft, values: FormValues, saved: ObservationRecord) {
   if (!(await freshFixFor(draft))) return;
   const corrected = nextDraft(draft, { type: 'freshFix' }, worldNow());
-  await inTurn(async () => {
+  await withRecordsLock(async () => {
     const isUntouched = (await readRecord(draft.id))?.updatedAt === saved.updatedAt;
     const record = recordOfDraft(corrected, values, saved, new Date());
     if (!isUntouched || draftOf(draft.id) || 'error' in record) return;
@@ -54,7 +54,7 @@ async function write(draftId: string, values: FormValues): Promise<boolean> {
   if (record !== saved) {
     await writeRecord(record);
     bumpRevision();
-    void tidy(correctWithFreshFix(draft, values, record));
+    void ignoreFailure(correctWithFreshFix(draft, values, record));
   }
   dropDraft(draftId);
   await mirrorDrafts();
@@ -65,7 +65,7 @@ async function write(draftId: string, values: FormValues): Promise<boolean> {
 export async function saveDraft(draftId: string, values: FormValues): Promise<boolean> {
   const loss = await settleMedia(draftId);
   if (loss) throw new Error(loss.text);
-  const save = () => inTurn(() => write(draftId, values));
+  const save = () => withRecordsLock(() => write(draftId, values));
   return (await workOn(draftId, { doing: 'saving' }, save)) ?? false;
 }
 

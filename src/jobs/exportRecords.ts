@@ -15,13 +15,13 @@ import { workFiles } from '@/services/files/workFiles';
 import { newUuid } from '@/services/ids';
 
 import { rememberChoice } from './settings';
-import { ensureSpace, inTransferTurn, partOf } from './transfer';
-import { inTurn, tidy } from './turns';
+import { ensureSpace, partOf, withTransferLock } from './transfer';
+import { ignoreFailure, withRecordsLock } from './locks';
 import { writeTexts, type Batch } from './writeTexts';
 
 const BATCH_SIZE = 250;
 /** Of the progress bar, what reading the records takes. */
-const READING_SHARE = 0.2;
+const READING_FRACTION = 0.2;
 
 const ZIP_TYPE = { mimeType: 'application/zip', UTI: 'public.zip-archive' };
 const GPX_TYPE = { mimeType: 'application/gpx+xml', UTI: 'com.topografix.gpx' };
@@ -52,7 +52,7 @@ async function makeZip(ids: string[], folder: string, progress: Progress): Promi
   const missing: string[] = [];
 
   async function* withMediaLookedUp() {
-    for await (const batch of batchesOf(ids, partOf(progress, 0, READING_SHARE))) {
+    for await (const batch of batchesOf(ids, partOf(progress, 0, READING_FRACTION))) {
       for (const record of batch.records) {
         for (const item of record.media) {
           const sizeBytes = await mediaFiles.sizeOf(item.fileUri);
@@ -71,7 +71,7 @@ async function makeZip(ids: string[], folder: string, progress: Progress): Promi
   const name = archiveName(new Date());
   const target = `${folder}/${name}`;
   const texts = ARCHIVE_TEXTS.map((text) => text.name);
-  await archives.pack({ stage, texts, files, target, ...partOf(progress, READING_SHARE, 1) });
+  await archives.pack({ stage, texts, files, target, ...partOf(progress, READING_FRACTION, 1) });
 
   const isWholeLogbook = count === (await countRecords());
   async function share() {
@@ -96,15 +96,15 @@ export type ExportKind = keyof typeof MAKERS;
  * stops it, no partial file stays.
  */
 export const exportRecords = (ids: string[], progress: Progress, kind: ExportKind = 'zip') =>
-  inTransferTurn(async (): Promise<ExportResult | null> => {
+  withTransferLock(async (): Promise<ExportResult | null> => {
     try {
-      // In turn, so that it follows the tidying at launch.
-      await inTurn(() => archives.remove());
+      // Under the lock, so that the launch's own clean-up has finished first.
+      await withRecordsLock(() => archives.remove());
       const result = await MAKERS[kind](ids, newUuid(), progress);
       throwIfCancelled(progress.signal);
       return result;
     } catch (error) {
-      await tidy(archives.remove());
+      await ignoreFailure(archives.remove());
       if (progress.signal.aborted) return null;
       throw error;
     }

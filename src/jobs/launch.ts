@@ -8,7 +8,7 @@ import { useSettings } from '@/store/settingsStore';
 import { startMirroring } from './draftMirror';
 import { recoverShots } from './media';
 import { sweepFiles } from './sweep';
-import { inTurn, tidy } from './turns';
+import { ignoreFailure, withRecordsLock } from './locks';
 
 /** Resolves once the screens can show; tidying goes on behind them. */
 export async function launch() {
@@ -17,10 +17,10 @@ export async function launch() {
   startMirroring();
 
   void recoverShots();
-  void inTurn(async () => {
-    await tidy(sweepFiles());
-    // Not sooner: the app that an archive was shared with may still have been reading it.
-    await tidy(archives.remove());
-    await tidy(scrubDatabase());
+  void withRecordsLock(async () => {
+    await ignoreFailure(sweepFiles());
+    // Only now, because right after an export the receiving app may still be reading it.
+    await ignoreFailure(archives.remove());
+    await ignoreFailure(scrubDatabase());
   });
 }

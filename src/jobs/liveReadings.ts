@@ -7,7 +7,7 @@ import { compassState, type CompassState } from '@/services/sensors/compass';
 import { gpsState } from '@/services/sensors/gps';
 import { useSettings } from '@/store/settingsStore';
 
-/** Where the compass is. An outdated fix may be a flight away, and so gives no declination. */
+/** The place for the compass's declination. A fix from before the GPS woke may be from another continent. */
 export const compassPlace = (observer: LatLon | null, fix: Fix | null): LatLon | null =>
   fix?.sinceWake ? fix : observer;
 

@@ -16,7 +16,7 @@ import { addMedia, attach, itemCount, notify, setNotices } from './attachMedia';
 import { dispatch } from './dispatch';
 import { mirrorDrafts } from './draftMirror';
 import { workOn, type DraftWork } from './draftWork';
-import { tidy } from './turns';
+import { ignoreFailure } from './locks';
 
 const ADDING = { doing: 'adding' } as const;
 
@@ -58,7 +58,7 @@ export const addFromGallery = (draftId: string) =>
 /** For launch, and again for resuming a draft, since Android may deliver the shot a moment late. */
 export function recoverShots() {
   const draftId = allDrafts().find((draft) => draft.awaitsShot)?.id ?? '';
-  return tidy(
+  return ignoreFailure(
     workOn(draftId, ADDING, async (work) => {
       const shots = await takePendingShots();
       await attachShots(work, shots);

@@ -9,8 +9,8 @@ import { setRestoreState, useRestoreStore, type RestoreState } from '@/store/res
 import { applyRestore } from './applyRestore';
 import { inspectArchive, type RestorePlan } from './inspectArchive';
 import { sweepFiles } from './sweep';
-import { inTransferTurn } from './transfer';
-import { inTurn, tidy } from './turns';
+import { withTransferLock } from './transfer';
+import { ignoreFailure, withRecordsLock } from './locks';
 
 /** From the pick of a file until its screen is left. One that was left winds down unseen. */
 type Attempt = { controller: AbortController; folder: string; plan?: RestorePlan };
@@ -22,7 +22,7 @@ function show(attempt: Attempt, state: RestoreState) {
 }
 
 function progressOf(attempt: Attempt, stage: 'reading' | 'restoring'): Progress {
-  const onProgress = (share: number) => show(attempt, { stage, share });
+  const onProgress = (fraction: number) => show(attempt, { stage, fraction });
   onProgress(0);
   return { signal: attempt.controller.signal, onProgress };
 }
@@ -36,7 +36,7 @@ export function closeRestore() {
   cancelRestore();
   current = null;
   setRestoreState({ stage: 'idle' });
-  void inTransferTurn(() => tidy(archives.remove(folder)));
+  void withTransferLock(() => ignoreFailure(archives.remove(folder)));
 }
 
 /** Finds out what restoring the file would do. */
@@ -44,11 +44,11 @@ export function previewRestore(picked: PickedArchive) {
   closeRestore();
   const attempt: Attempt = (current = { controller: new AbortController(), folder: newUuid() });
   const progress = progressOf(attempt, 'reading');
-  return inTransferTurn(async () => {
+  return withTransferLock(async () => {
     let outcome: RestoreState;
     try {
-      // In turn, so that it follows the tidying at launch. It makes room, too.
-      await inTurn(() => tidy(archives.remove()));
+      // Under the lock, so that the launch's own clean-up has finished first. It makes room, too.
+      await withRecordsLock(() => ignoreFailure(archives.remove()));
       const plan = await inspectArchive(picked, attempt.folder, progress);
       if (hasChanges(plan.tally)) attempt.plan = plan;
       outcome = { stage: 'ready', tally: plan.tally };
@@ -56,7 +56,8 @@ export function previewRestore(picked: PickedArchive) {
       outcome = { stage: 'refused', error: messageOf(error) };
     }
     if (progress.signal.aborted) outcome = { stage: 'idle' };
-    if (!attempt.plan || progress.signal.aborted) await tidy(archives.remove(attempt.folder));
+    if (!attempt.plan || progress.signal.aborted)
+      await ignoreFailure(archives.remove(attempt.folder));
     show(attempt, outcome);
   });
 }
@@ -68,17 +69,17 @@ export async function confirmRestore() {
   if (!plan || useRestoreStore.getState().stage !== 'ready') return;
   const progress = progressOf(attempt, 'restoring');
   const tally = { ...emptyTally(), refused: plan.tally.refused, missing: plan.tally.missing };
-  await inTransferTurn(async () => {
+  await withTransferLock(async () => {
     let outcome: RestoreState = { stage: 'done', tally };
     try {
       await applyRestore(plan, tally, progress);
     } catch (error) {
       const cause = progress.signal.aborted ? undefined : messageOf(error);
       outcome = { stage: 'stopped', tally, error: cause };
-      await inTurn(() => tidy(sweepFiles()));
+      await withRecordsLock(() => ignoreFailure(sweepFiles()));
     }
     bumpRevision();
-    await tidy(archives.remove(plan.folder));
+    await ignoreFailure(archives.remove(plan.folder));
     show(attempt, outcome);
   });
 }

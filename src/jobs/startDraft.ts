@@ -16,7 +16,7 @@ export function startDraft(type: ObservationType): string {
   return draft.id;
 }
 
-/** One tap freezes the direction and the fix. The first step is left only if there is no fix. */
+/** One tap freezes the direction and the fix, and skips the position step if there is a fix. */
 export function startLockedBearing(): string {
   const id = startDraft('bearing');
   lockCompass(id, null);
@@ -39,7 +39,7 @@ export function startEdit(record: ObservationRecord): string {
   return record.id;
 }
 
-/** What has waited once is not dropped without a question, even if nothing was typed into it. */
+/** Marks the draft as kept, so that leaving it again asks first even if nothing was typed. */
 export function resume(draftId: string): string {
   dispatch(draftId, { type: 'keep' });
   return draftId;

@@ -8,11 +8,11 @@ import { mediaFiles } from '@/services/files/mediaFiles';
 import { allDrafts } from '@/store/draftStore';
 import { mediaWorkOf } from '@/store/mediaStore';
 
-import { inTurn, tidy } from './turns';
+import { ignoreFailure, withRecordsLock } from './locks';
 
 const arriving = new Set<string>();
 
-/** For a file on its way into a draft. Its copy takes no turn, so that no other job waits for it. */
+/** For a file on its way into a draft. Its copy holds no lock, so that no other job waits for it. */
 export function sparing(fileUri: string, arrive: () => Promise<void>) {
   arriving.add(fileUri);
   return arrive().finally(() => arriving.delete(fileUri));
@@ -40,4 +40,4 @@ export async function sweepFiles(): Promise<number> {
   return doomed.length - removed.length;
 }
 
-export const sweepLater = () => void inTurn(() => tidy(sweepFiles()));
+export const sweepLater = () => void withRecordsLock(() => ignoreFailure(sweepFiles()));

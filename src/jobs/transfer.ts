@@ -8,7 +8,7 @@ import { mediaFiles } from '@/services/files/mediaFiles';
  * Exports and restores take turns among themselves, since the ZIP library has one cancel switch for
  * all its work. Nothing else waits for them.
  */
-export const inTransferTurn = pLimit(1);
+export const withTransferLock = pLimit(1);
 
 /** Unknown free space does not block. */
 export async function ensureSpace(neededBytes: number) {
@@ -20,8 +20,8 @@ export async function ensureSpace(neededBytes: number) {
   }
 }
 
-/** For a step that fills the progress bar from one share to another. */
+/** For a step that fills the progress bar from one fraction to another. */
 export const partOf = ({ signal, onProgress }: Progress, from: number, to: number): Progress => ({
   signal,
-  onProgress: (share) => onProgress(from + share * (to - from)),
+  onProgress: (fraction) => onProgress(from + fraction * (to - from)),
 });

@@ -4,7 +4,7 @@ import type { RestoreTally } from '@/domain/restore/tally';
 
 export type RestoreState =
   | { stage: 'idle' }
-  | { stage: 'reading' | 'restoring'; share: number }
+  | { stage: 'reading' | 'restoring'; fraction: number }
   | { stage: 'refused'; error: string }
   /** What a restore would do. */
   | { stage: 'ready'; tally: RestoreTally }

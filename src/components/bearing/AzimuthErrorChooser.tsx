@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Button, Field, Txt } from '@/components/ui';
+import { Button, InputField, Txt } from '@/components/ui';
 import { AZIMUTH_METHODS } from '@/domain/bearing/assumptions';
 import { parseErrorDeg } from '@/domain/bearing/parseError';
 import { useShownError } from '@/hooks/useShownError';
@@ -14,7 +14,7 @@ function OwnValue({ onChoose }: { onChoose(deg: number): void }) {
   const parsed = parseErrorDeg(text);
   const apply = () => ('value' in parsed ? onChoose(parsed.value) : setTried(true));
   return (
-    <Field
+    <InputField
       beside={<Button label="Apply" onPress={apply} />}
       error={useShownError(text, 'error' in parsed ? parsed.error : undefined, hasTried)}
       inputMode="decimal"

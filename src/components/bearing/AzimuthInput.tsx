@@ -6,10 +6,10 @@ import {
   Badge,
   Button,
   Choice,
-  Cluster,
-  Field,
   Icon,
+  InputField,
   Row,
+  SideBySide,
   Stack,
   Txt,
 } from '@/components/ui';
@@ -64,10 +64,10 @@ function WalkQuestion({
       text={`You are ${away} from where you aimed at ${formatTime(reading.takenAt)}.`}
       title="Where was this azimuth taken?"
     >
-      <Cluster>
+      <SideBySide>
         <Button label="Taken here" onPress={() => send({ type: 'answerWalk', taken: 'here' })} />
         <Button label="Taken there" onPress={() => send({ type: 'answerWalk', taken: 'there' })} />
-      </Cluster>
+      </SideBySide>
     </Answer>
   );
 }
@@ -120,7 +120,7 @@ export function AzimuthInput({ draft, entry, hasTried, send, onLocked }: Azimuth
           />
         </Row>
       )}
-      <Field
+      <InputField
         beside={
           <AzimuthErrorChooser
             errorDeg={entry.reading?.errorDeg ?? settings.azimuthErrorDeg}

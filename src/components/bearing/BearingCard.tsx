@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Badge, Button, Cluster, Fact, Notice, Panel, Row, Txt } from '@/components/ui';
+import { Badge, Button, LabelledValue, Notice, Panel, Row, SideBySide, Txt } from '@/components/ui';
 import type { Bearing } from '@/domain/bearing/bearing.types';
 import {
   describeAzimuth,
@@ -38,9 +38,13 @@ export function BearingCard({ bearing, index, count, located, children }: Bearin
       </Row>
       {miss?.warning && <Notice text={miss.warning} title={miss.text} />}
       {miss && !miss.warning && <Txt variant="strong">{miss.text}</Txt>}
-      <Fact label="Azimuth" note={describeAzimuth(bearing)} value={describeTrueAzimuth(azimuth)} />
+      <LabelledValue
+        label="Azimuth"
+        note={describeAzimuth(bearing)}
+        value={describeTrueAzimuth(azimuth)}
+      />
       {distance && (
-        <Fact
+        <LabelledValue
           label="Distance"
           note={describeDistance(distance)}
           value={formatMetres(distance.metres)}
@@ -57,9 +61,9 @@ type BearingActionsProps = { number: number; onCorrect(): void; onRemove(): void
 
 export function BearingActions({ number, onCorrect, onRemove }: BearingActionsProps) {
   return (
-    <Cluster>
+    <SideBySide>
       <Button label={`Correct bearing ${number}`} onPress={onCorrect} />
       <Button label={`Remove bearing ${number}`} onPress={onRemove} variant="danger" />
-    </Cluster>
+    </SideBySide>
   );
 }

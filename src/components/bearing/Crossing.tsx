@@ -5,7 +5,7 @@ import { describeMiss } from '@/domain/bearing/describe';
 import { isVague } from '@/domain/bearing/locate';
 import { areApart } from '@/domain/bearing/place';
 import { azimuthFieldOf } from '@/domain/draft/entry';
-import { courseBetween, formatMetres, formatRadius, formatWind } from '@/domain/geo';
+import { courseBetween, formatCompassPoint, formatMetres, formatRadius } from '@/domain/geo';
 import { useGps } from '@/hooks/useSensors';
 import { useShownError } from '@/hooks/useShownError';
 import { useSettings } from '@/store/settingsStore';
@@ -17,7 +17,7 @@ function describeWalk(from: Bearing, fix: Fix | null): string {
   if (!fix?.sinceWake) return 'Where to walk';
   const { distanceM, azimuthDeg } = courseBetween(from.place, fix);
   return areApart(from.place, fix)
-    ? `You are ${formatMetres(Math.round(distanceM))} ${formatWind(azimuthDeg)} of bearing 1`
+    ? `You are ${formatMetres(Math.round(distanceM))} ${formatCompassPoint(azimuthDeg)} of bearing 1`
     : 'You are still at bearing 1';
 }
 

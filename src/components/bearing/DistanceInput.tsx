@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import type { TextInput } from 'react-native';
 
-import { Button, Chip, ChipStrip, Choice, Cluster, Field, Txt } from '@/components/ui';
+import { Button, Chip, ChipStrip, Choice, InputField, SideBySide, Txt } from '@/components/ui';
 import type { DistanceSource } from '@/domain/bearing/bearing.types';
 import { describeRange } from '@/domain/bearing/describe';
 import type { DistanceText } from '@/domain/bearing/distance';
@@ -54,7 +54,7 @@ export function DistanceInput(props: DistanceInputProps) {
     if (source === 'estimate' || source === 'measured') {
       rememberChoice({ typedDistanceSource: source });
       if (source !== typed.source) change({ source });
-      // The other two start from the ray, and without one Next says what is missing.
+      // The map and a cross bearing need the azimuth. Without it, Next shows what is missing.
     } else if ('error' in aimOf(entry)) onNext();
     else if (source === 'map') send({ type: 'revise', step: 'mapDistance' });
     else addBearing(draft.id);
@@ -62,7 +62,7 @@ export function DistanceInput(props: DistanceInputProps) {
 
   return (
     <>
-      <Field
+      <InputField
         autoFocus={autoFocus}
         beside={<MethodChooser offersCross={isSingle} onChoose={onMethod} source={typed.source} />}
         error={distanceError}
@@ -77,7 +77,7 @@ export function DistanceInput(props: DistanceInputProps) {
         value={typed.text}
       />
       {distanceError && 'value' in parsed && parsed.alternative !== undefined && (
-        <Cluster>
+        <SideBySide>
           {[parsed.value, parsed.alternative].map((metres) => (
             <Button
               key={metres}
@@ -85,7 +85,7 @@ export function DistanceInput(props: DistanceInputProps) {
               onPress={() => change({ text: distanceDigits(metres) })}
             />
           ))}
-        </Cluster>
+        </SideBySide>
       )}
       {typed.source === 'measured' && (
         <Choice
@@ -96,7 +96,7 @@ export function DistanceInput(props: DistanceInputProps) {
         />
       )}
       {typed.source === 'measured' && typed.isLineOfSight && (
-        <Field
+        <InputField
           beside={
             pitchDeg ? (
               <Chip

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Chip, ChipStrip, Choice, Fact, Page, Panel } from '@/components/ui';
+import { Chip, ChipStrip, Choice, LabelledValue, Page, Panel } from '@/components/ui';
 import { describeMagneticAzimuth, describeSight } from '@/domain/bearing/guidance';
 import { observerName } from '@/domain/map/shapes';
 import { positionOf } from '@/domain/observation/record';
@@ -20,7 +20,7 @@ function Reminders({ record: { notes, media } }: RecordProps) {
   if (!notes && !photo) return null;
   return (
     <Panel>
-      {notes !== '' && <Fact label="Notes" value={notes} variant="body" />}
+      {notes !== '' && <LabelledValue label="Notes" value={notes} variant="body" />}
       {photo && <MediaViewer item={photo} />}
     </Panel>
   );
@@ -66,7 +66,7 @@ export function FindScreen({ record }: RecordProps) {
       <FixNotice />
       {bearing && (look || !fix || !canLocate) && (
         <Panel>
-          <Fact
+          <LabelledValue
             label={`Recorded bearing, from ${bearings.length > 1 ? observer : 'the observer’s spot'}`}
             note={`On a hand compass: ${describeMagneticAzimuth(bearing.azimuth)}`}
             value={describeSight(bearing, target)}

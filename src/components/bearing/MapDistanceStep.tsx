@@ -1,4 +1,4 @@
-import { Fact, Notice } from '@/components/ui';
+import { LabelledValue, Notice } from '@/components/ui';
 import { trueAzimuth } from '@/domain/bearing/azimuth';
 import { describeRange } from '@/domain/bearing/describe';
 import { locate } from '@/domain/bearing/locate';
@@ -17,11 +17,11 @@ function RayMap({ entry, hasTried, send }: StepProps) {
   const bearing = 'error' in whole ? aimOf(entry) : whole;
   if ('error' in bearing) return <Notice title={bearing.error} tone="coral" />;
   const { place, azimuth, distance } = bearing;
-  // Its own target, whatever other bearings make of it.
+  // The map shows this bearing's own target, not the fit of all of them.
   const located = locate([bearing]);
   return (
     <>
-      <Fact
+      <LabelledValue
         label="Distance"
         note="Tap along the ray, or drag the target."
         tone={hasTried && !distance ? 'amber' : 'text'}

@@ -8,7 +8,7 @@ import { useGps } from '@/hooks/useSensors';
 
 import type { StepProps } from '../draft/draft.types';
 
-/** For a place taken over from an earlier record, or one that the compass is about to be paired with. */
+/** Warns when the user is not at the chosen place. With place and azimuth both typed, they may be at a desk. */
 export function AwayNotice({ entry, send }: Pick<StepProps, 'entry' | 'send'>) {
   const { fix } = useGps();
   const now = useNow();

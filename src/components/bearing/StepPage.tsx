@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Cluster, Page, RoundButton, Row, Txt } from '@/components/ui';
+import { Button, Page, RoundButton, Row, SideBySide, Txt } from '@/components/ui';
 import type { Fault } from '@/domain/draft/draft.types';
 import { corner, usePalette } from '@/theme';
 
@@ -37,7 +37,7 @@ export function StepPage(props: StepPageProps) {
   const { draft, obstacle, keepError, number, aboveAction, children, ...page } = props;
   const { offersKeep = draft.entries.some((entry) => entry.reading) } = props;
   const action = props.action ?? <Button label="Next" onPress={props.onNext} variant="primary" />;
-  // It stands here too, since the field may be scrolled out of view.
+  // The footer names the faulty field too, since that may be scrolled out of view.
   const prompt = keepError ?? (obstacle && FAULT_PROMPTS[obstacle.field]);
   const palette = usePalette();
   return (
@@ -52,10 +52,10 @@ export function StepPage(props: StepPageProps) {
           )}
           {aboveAction}
           {offersKeep ? (
-            <Cluster>
+            <SideBySide>
               <Button label="Keep for later" onPress={page.onKeep} style={styles.keep} />
               {action}
-            </Cluster>
+            </SideBySide>
           ) : (
             action
           )}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Button, Field, Sheet, Txt } from '@/components/ui';
+import { Button, InputField, Sheet, Txt } from '@/components/ui';
 import type { Bearing } from '@/domain/bearing/bearing.types';
 import { ownDistance } from '@/domain/bearing/locate';
 import { parseErrorDeg, parseErrorM } from '@/domain/bearing/parseError';
@@ -47,7 +47,7 @@ function UncertaintySheet({
     <Sheet onClose={onClose} title="Uncertainty">
       <Txt tone="muted">These are assumptions. Change any that you know better.</Txt>
       {rows.map(({ part, label, unit, text, parsed }) => (
-        <Field
+        <InputField
           error={hasTried && parsed && 'error' in parsed ? parsed.error : undefined}
           inputMode="decimal"
           key={part}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Button, Field, Txt } from '@/components/ui';
+import { Button, InputField, Txt } from '@/components/ui';
 import { describeDraft } from '@/domain/draft/describeDraft';
 import type { Draft } from '@/domain/draft/draft.types';
 import { distanceOf } from '@/domain/draft/entry';
@@ -35,7 +35,7 @@ export function OpenActions({ draft, onOpen }: OpenActionsProps) {
   return (
     <>
       <Txt tone="muted">{describeDraft(draft).line}</Txt>
-      <Field
+      <InputField
         autoCorrect={false}
         label="Species or subject"
         onChangeText={name}

@@ -30,7 +30,7 @@ const STEPS: Record<Step, ComponentType<StepProps>> = {
   form: FormStep,
 };
 
-/** From here on the route may close, and the draft, if it still exists, waits on Capture. */
+/** Lets the route close. The draft, if it still exists, then shows among the open bearings. */
 const letGo = (id: string) =>
   useDraftStore.setState(({ shownId }) => ({ shownId: shownId === id ? null : shownId }));
 

@@ -1,4 +1,4 @@
-import { Button, Cluster, Notice, Panel, Txt } from '@/components/ui';
+import { Button, Notice, Panel, SideBySide, Txt } from '@/components/ui';
 import { describePlace, describeTarget } from '@/domain/bearing/describe';
 import { isVague } from '@/domain/bearing/locate';
 import { NO_PLACE } from '@/domain/draft/entry';
@@ -40,7 +40,7 @@ export function FormPosition(props: StepProps) {
       {isSingle && entry.place && (
         <PlaceNotice nowMs={draft.createdAt ? undefined : now} place={entry.place} />
       )}
-      <Cluster>
+      <SideBySide>
         {isSingle && (
           <Button
             label="Change position"
@@ -53,7 +53,7 @@ export function FormPosition(props: StepProps) {
             onPress={() => send({ type: 'revise', step: isSingle ? 'bearing' : 'result' })}
           />
         )}
-      </Cluster>
+      </SideBySide>
     </Panel>
   );
 }

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { Controller, useForm, useFormState, useWatch } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 
-import { Cluster, Field, Page, RoundButton, Txt, WhenPicker } from '@/components/ui';
+import { InputField, Page, RoundButton, SideBySide, Txt, WhenPicker } from '@/components/ui';
 import { observationSchema, type FormText } from '@/domain/observation/observation.validation';
 import { formatZone, isFromThisZone } from '@/domain/observation/time';
 import { useMediaWork, usesMicrophone } from '@/store/mediaStore';
@@ -39,7 +39,7 @@ export function FormStep(props: StepProps) {
       control={control}
       name={name}
       render={({ field, fieldState }) => (
-        <Field
+        <InputField
           {...input}
           error={fieldState.error?.message}
           label={label}
@@ -62,7 +62,7 @@ export function FormStep(props: StepProps) {
           mode={name}
           onChange={(value) => {
             field.onChange(value);
-            // Either half can put the moment in the future, or take it out.
+            // The date's error also covers the time, so a change of either checks it again.
             if (isSubmitted) void trigger('date');
           }}
           value={field.value}
@@ -101,10 +101,10 @@ export function FormStep(props: StepProps) {
       })}
       <MediaEditor draft={draft} />
       <FormPosition {...props} />
-      <Cluster>
+      <SideBySide>
         {whenField('date', 'Date')}
         {whenField('time', 'Time')}
-      </Cluster>
+      </SideBySide>
       {!isFromThisZone(draft.observedAt) && (
         <Txt
           tone="muted"

@@ -28,7 +28,7 @@ export function SaveAction({ draft, onSaved, submit }: SaveActionProps) {
 
   const save = async (values: FormValues) => (await saveDraft(draft.id, values)) && onSaved();
 
-  // While it waits the user can type on, so the values are read again, or leave, which calls it off.
+  // During the wait the user can type on, so the values are read again. Leaving calls the save off.
   async function waitThenSave() {
     setHeldBy(undefined);
     const loss = await settleMedia(draft.id);

@@ -3,7 +3,7 @@ import type { Outcome } from '@/domain/draft/steps';
 
 export type StepProps = {
   draft: Draft;
-  /** The one that the step is about. */
+  /** The bearing that the step is about. */
   entry: Entry;
   outcome: Outcome;
   /** The user has tried to go on from this step, so its errors show at once. */

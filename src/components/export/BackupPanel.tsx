@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { Answer, Button, Fact, Panel } from '@/components/ui';
+import { Answer, Button, LabelledValue, Panel } from '@/components/ui';
 import { formatStampHere } from '@/domain/observation/time';
 import { useAction } from '@/hooks/useAction';
 import { allRecordIds } from '@/jobs/exportRecords';
@@ -24,7 +24,7 @@ export function BackupPanel() {
   const { run, error } = useAction();
   return (
     <Panel title="Backup">
-      <Fact
+      <LabelledValue
         label="Last export of all"
         value={lastExportAt ? formatStampHere(lastExportAt) : 'Never'}
         variant="body"

@@ -1,6 +1,16 @@
 import { router } from 'expo-router';
 
-import { Answer, Button, Cluster, Fact, NextStep, Notice, Page, Panel, Txt } from '@/components/ui';
+import {
+  Answer,
+  Button,
+  LabelledValue,
+  Notice,
+  Page,
+  Panel,
+  Placeholder,
+  SideBySide,
+  Txt,
+} from '@/components/ui';
 import { LIMITS } from '@/config/limits';
 import { formatBytes } from '@/domain/media/media';
 import { countOf } from '@/domain/observation/record';
@@ -19,7 +29,7 @@ export function ExportScreen() {
   if (ids.length === 0) {
     return (
       <Page onBack={leavePage} title="Export">
-        <NextStep
+        <Placeholder
           action={{ label: 'Open the list', onPress: () => router.dismissTo('/observations') }}
           icon="archive-outline"
           text="Select observations in the list first."
@@ -47,19 +57,23 @@ export function ExportScreen() {
       title="Export"
     >
       <Panel>
-        <Cluster>
-          <Fact label="Selected" value={countOf(ids.length, 'observation')} variant="title" />
-          <Fact
+        <SideBySide>
+          <LabelledValue
+            label="Selected"
+            value={countOf(ids.length, 'observation')}
+            variant="title"
+          />
+          <LabelledValue
             label="Estimated size"
             value={estimatedBytes === undefined ? '–' : formatBytes(estimatedBytes)}
             variant="title"
           />
-        </Cluster>
+        </SideBySide>
       </Panel>
       {progress && (
         <ProgressPanel
           name="Export progress"
-          share={progress.share}
+          fraction={progress.fraction}
           title={`Creating the ${progress.kind.toUpperCase()}`}
         />
       )}

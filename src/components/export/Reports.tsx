@@ -13,12 +13,12 @@ export function ListNotice({ title, lines }: ListNoticeProps) {
   return <Notice text={[...lines.slice(0, MAX_LISTED), ...rest].join('\n')} title={title} />;
 }
 
-type ProgressPanelProps = { title: string; name: string; share: number };
+type ProgressPanelProps = { title: string; name: string; fraction: number };
 
-export function ProgressPanel({ title, name, share }: ProgressPanelProps) {
+export function ProgressPanel({ title, name, fraction }: ProgressPanelProps) {
   return (
-    <Panel title={`${title}: ${Math.round(share * 100)} %`}>
-      <Meter name={name} share={share} tone="action" />
+    <Panel title={`${title}: ${Math.round(fraction * 100)} %`}>
+      <Meter name={name} fraction={fraction} tone="action" />
     </Panel>
   );
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-import { Answer, Button, Fact, Notice, Page, Panel, Row, Txt } from '@/components/ui';
+import { Answer, Button, LabelledValue, Notice, Page, Panel, Row, Txt } from '@/components/ui';
 import { groupDigits } from '@/domain/geo';
 import { countOf } from '@/domain/observation/record';
 import { hasChanges, type RestoreTally } from '@/domain/restore/tally';
@@ -19,9 +19,9 @@ function Preview({ tally }: { tally: RestoreTally }) {
     <>
       <Panel title="Observations in this ZIP">
         <Row gap="lg" spreads wraps>
-          <Fact label="New" value={groupDigits(tally.new)} variant="title" />
-          <Fact label="Newer" value={groupDigits(tally.newer)} variant="title" />
-          <Fact label="Already here" value={groupDigits(tally.present)} variant="title" />
+          <LabelledValue label="New" value={groupDigits(tally.new)} variant="title" />
+          <LabelledValue label="Newer" value={groupDigits(tally.newer)} variant="title" />
+          <LabelledValue label="Already here" value={groupDigits(tally.present)} variant="title" />
         </Row>
       </Panel>
       {tally.regained > 0 && (
@@ -62,7 +62,7 @@ export function RestoreScreen() {
   useEffect(() => closeRestore, []);
 
   function action() {
-    if ('share' in state) return <Button label="Cancel" onPress={cancelRestore} undoes />;
+    if ('fraction' in state) return <Button label="Cancel" onPress={cancelRestore} undoes />;
     const { label, onPress } =
       state.stage === 'done'
         ? { label: 'Open the list', onPress: () => router.dismissTo('/observations') }
@@ -82,10 +82,10 @@ export function RestoreScreen() {
       {state.stage === 'idle' && (
         <Txt tone="muted">Choose a ZIP that this app exported, on this phone or another.</Txt>
       )}
-      {'share' in state && (
+      {'fraction' in state && (
         <ProgressPanel
           name="Restore progress"
-          share={state.share}
+          fraction={state.fraction}
           title={state.stage === 'reading' ? 'Reading the ZIP' : 'Restoring'}
         />
       )}

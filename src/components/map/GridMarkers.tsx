@@ -10,7 +10,7 @@ import { MarkerLabel } from './MarkerGlyph';
 
 type MarkersProps = Pick<RendererProps, 'view' | 'markers' | 'onMarkerPress'>;
 
-/** Unseen, over the drawn glyphs: what a finger and a screen reader meet. */
+/** Invisible touch areas over the drawn markers, for fingers and screen readers. */
 const TouchAreas = memo(function TouchAreas({ view, markers, onMarkerPress }: MarkersProps) {
   const pressedLook = { backgroundColor: usePalette().outline, opacity: 0.4 };
   const pixelOf = pixelsIn(view);

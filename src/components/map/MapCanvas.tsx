@@ -85,7 +85,7 @@ export function MapCanvas(props: MapCanvasProps) {
       >
         {renderer &&
           (usesTiles ? (
-            // Google hears from its map for as long as it is mounted.
+            // Google's map sends data for as long as it is mounted, so it is mounted only in front.
             isFocused && <tileMap.Renderer {...renderer} onGiveUp={() => setUsesTiles(false)} />
           ) : (
             <GridMap {...renderer} />

@@ -35,7 +35,7 @@ export function MediaEditor({
                   <OpeningTile disabled={usesMicrophone(work)} item={item} name={name} />
                 )}
                 {isRemoved ? (
-                  // What is on its way may need the last free place.
+                  // Media that is still being added may need the last free slot.
                   <RoundButton
                     disabled={doing !== undefined}
                     icon="arrow-undo"

@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
 import { Answer, Button, Icon, Row, Txt } from '@/components/ui';
-import { formatDuration } from '@/domain/media/media';
+import { formatPlayTime } from '@/domain/media/media';
 import type { MediaNotice } from '@/domain/media/media.types';
 import { useNow } from '@/hooks/useNow';
 import { stopRecording } from '@/jobs/recording';
@@ -16,7 +16,7 @@ export function MediaNotices({ notices }: { notices: MediaNotice[] }) {
 
 function Elapsed({ sinceMs }: { sinceMs: number }) {
   const seconds = Math.max(0, (useNow() - sinceMs) / 1000);
-  return <Txt tone="coral" variant="strong">{`Recording ${formatDuration(seconds)}`}</Txt>;
+  return <Txt tone="coral" variant="strong">{`Recording ${formatPlayTime(seconds)}`}</Txt>;
 }
 
 /** For a footer, where it cannot be scrolled away. The microphone goes off when the bar does. */

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Txt } from '@/components/ui';
-import { formatDuration, KIND_NAMES } from '@/domain/media/media';
+import { formatPlayTime, KIND_NAMES } from '@/domain/media/media';
 import type { MediaItem } from '@/domain/media/media.types';
 import { useMediaUri } from '@/hooks/useMediaUri';
 import { corner, usePalette } from '@/theme';
@@ -11,7 +11,7 @@ import { corner, usePalette } from '@/theme';
 const ICONS = { photo: 'image-outline', video: 'videocam-outline', audio: 'mic-outline' } as const;
 
 export const mediaName = ({ kind, durationS }: MediaItem, index: number) =>
-  `${KIND_NAMES[kind]} ${index + 1}${durationS === null ? '' : `, ${formatDuration(durationS)}`}`;
+  `${KIND_NAMES[kind]} ${index + 1}${durationS === null ? '' : `, ${formatPlayTime(durationS)}`}`;
 
 type PhotoProps = { uri: string; fit: 'cover' | 'contain'; onError(): void };
 
@@ -33,7 +33,7 @@ export function MediaTile({ item, isRemoved }: { item: MediaItem; isRemoved?: bo
   const uri = useMediaUri(item.fileUri);
   const [isBroken, setBroken] = useState(false);
   const fault = isRemoved ? 'Removed' : uri === null ? 'Missing' : isBroken ? 'No preview' : null;
-  const caption = item.durationS === null ? KIND_NAMES[item.kind] : formatDuration(item.durationS);
+  const caption = item.durationS === null ? KIND_NAMES[item.kind] : formatPlayTime(item.durationS);
   return (
     <View style={[styles.tile, { backgroundColor: usePalette().well }]}>
       {item.kind === 'photo' && uri && !fault ? (

@@ -3,8 +3,8 @@ import { useVideoPlayer, VideoView } from 'expo-video';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Cluster, Meter, Notice, Txt } from '@/components/ui';
-import { formatDuration } from '@/domain/media/media';
+import { Button, Meter, Notice, SideBySide, Txt } from '@/components/ui';
+import { formatPlayTime } from '@/domain/media/media';
 import type { MediaItem } from '@/domain/media/media.types';
 import { useAction } from '@/hooks/useAction';
 import { useMediaUri } from '@/hooks/useMediaUri';
@@ -53,11 +53,11 @@ function AudioPlayer({ uri, item }: ViewProps) {
   return (
     <>
       <Txt isCentred variant="title">
-        {`${formatDuration(positionS)} / ${formatDuration(durationS)}`}
+        {`${formatPlayTime(positionS)} / ${formatPlayTime(durationS)}`}
       </Txt>
-      <Meter name="Played so far" share={Math.min(1, positionS / durationS || 0)} />
+      <Meter name="Played so far" fraction={Math.min(1, positionS / durationS || 0)} />
       {error && <Notice text={error} title="It cannot be played now" tone="coral" />}
-      <Cluster>
+      <SideBySide>
         <Button
           icon="play-back"
           label={`Back ${step}`}
@@ -68,7 +68,7 @@ function AudioPlayer({ uri, item }: ViewProps) {
           label={`Forward ${step}`}
           onPress={() => void run(() => wind(stepS))}
         />
-      </Cluster>
+      </SideBySide>
       <Button
         icon={isPlaying ? 'pause' : 'play'}
         label={isPlaying ? 'Pause' : 'Play'}

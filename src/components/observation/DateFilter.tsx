@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, Chip, Cluster, Notice, Sheet, WhenPicker } from '@/components/ui';
+import { Button, Chip, Notice, Sheet, SideBySide, WhenPicker } from '@/components/ui';
 import { formatDateRange } from '@/domain/observation/dateRange';
 import { ANY_DATE, type DateRange } from '@/domain/observation/observation.types';
 
@@ -27,7 +27,7 @@ export function DateFilter({ range, onChange }: DateFilterProps) {
       />
       {edited && (
         <Sheet onClose={() => setEdited(null)} title="Date range">
-          <Cluster>
+          <SideBySide>
             <WhenPicker
               label="From"
               mode="date"
@@ -40,7 +40,7 @@ export function DateFilter({ range, onChange }: DateFilterProps) {
               onChange={(to) => setEdited({ ...edited, to })}
               value={edited.to}
             />
-          </Cluster>
+          </SideBySide>
           {isBackwards && <Notice title="“From” is after “To”." tone="coral" />}
           <Button
             disabled={isBackwards}

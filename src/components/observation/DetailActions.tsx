@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { Answer, Button, Cluster, ConfirmSheet } from '@/components/ui';
+import { Answer, Button, ConfirmSheet, SideBySide } from '@/components/ui';
 import { messageOf } from '@/domain/errors';
 import { extentOf, recordMapShapes } from '@/domain/map/shapes';
 import { positionOf } from '@/domain/observation/record';
@@ -34,7 +34,7 @@ export function DetailActions({ record }: RecordProps) {
 
   return (
     <>
-      <Cluster>
+      <SideBySide>
         <Button icon="map-outline" label="Show on map" onPress={showOnMap} />
         <Button
           icon="share-outline"
@@ -43,10 +43,10 @@ export function DetailActions({ record }: RecordProps) {
             void system.shareText(shareText(record)).catch(messageOf).then(setShareNote)
           }
         />
-      </Cluster>
+      </SideBySide>
       {shareNote && <Answer title={shareNote} tone="blue" />}
       <OpenInMaps point={positionOf(record)} />
-      <Cluster>
+      <SideBySide>
         <Button
           icon="archive-outline"
           label="Export this record"
@@ -58,7 +58,7 @@ export function DetailActions({ record }: RecordProps) {
           onPress={() => setAsking(true)}
           variant="danger"
         />
-      </Cluster>
+      </SideBySide>
       {isAsking && (
         <ConfirmSheet
           confirmLabel="Delete"

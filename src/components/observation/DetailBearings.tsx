@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { Button, Cluster } from '@/components/ui';
+import { Button, SideBySide } from '@/components/ui';
 import { LIMITS } from '@/config/limits';
 import type { LocatedTarget } from '@/domain/geo';
 import { dispatch } from '@/jobs/dispatch';
@@ -14,7 +14,7 @@ export function MoreBearings({ record }: RecordProps) {
   const latest = record.bearings.at(-1);
   return (
     latest && (
-      <Cluster>
+      <SideBySide>
         {record.bearings.length < LIMITS.bearings && (
           <Button
             icon="add"
@@ -25,10 +25,10 @@ export function MoreBearings({ record }: RecordProps) {
         <Button
           icon="repeat"
           label="Another from here"
-          // In place of this page, or a morning in a hide would take as many steps back.
+          // Replaces this page, or ten bearings in a row would take ten taps on Back.
           onPress={() => openDraft(() => startBearingFrom(latest.place), router.replace)}
         />
-      </Cluster>
+      </SideBySide>
     )
   );
 }

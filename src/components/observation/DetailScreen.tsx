@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { Badge, Fact, Hero, Page, Panel, RoundButton, Row, Txt } from '@/components/ui';
+import { Badge, Hero, LabelledValue, Page, Panel, RoundButton, Row, Txt } from '@/components/ui';
 import { describePlace } from '@/domain/bearing/describe';
 import { formatRadius } from '@/domain/geo';
 import { recordMapShapes } from '@/domain/map/shapes';
@@ -78,8 +78,12 @@ export function DetailScreen({ record }: RecordProps) {
       {located && <BearingCards located={located} record={record} />}
       {Boolean(record.behaviour ?? record.notes) && (
         <Panel>
-          {record.behaviour && <Fact label="Behaviour" value={record.behaviour} variant="body" />}
-          {record.notes !== '' && <Fact label="Notes" value={record.notes} variant="body" />}
+          {record.behaviour && (
+            <LabelledValue label="Behaviour" value={record.behaviour} variant="body" />
+          )}
+          {record.notes !== '' && (
+            <LabelledValue label="Notes" value={record.notes} variant="body" />
+          )}
         </Panel>
       )}
       {record.media.length > 0 && <MediaGallery items={record.media} />}

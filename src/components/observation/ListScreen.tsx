@@ -3,12 +3,12 @@ import { useState } from 'react';
 import {
   Button,
   Choice,
-  Cluster,
-  Field,
-  NextStep,
+  InputField,
   Notice,
   Page,
+  Placeholder,
   RoundButton,
+  SideBySide,
 } from '@/components/ui';
 import { groupDigits } from '@/domain/geo';
 import { NO_FILTER } from '@/domain/observation/observation.types';
@@ -58,7 +58,7 @@ function FilteredList() {
         ids && (
           <>
             {selection.error && <Notice title={selection.error} tone="coral" />}
-            <Cluster>
+            <SideBySide>
               <Button label="Select all" onPress={() => selection.selectAll(filter)} />
               <Button
                 disabled={ids.size === 0}
@@ -67,7 +67,7 @@ function FilteredList() {
                 onPress={() => openExport([...ids])}
                 variant="primary"
               />
-            </Cluster>
+            </SideBySide>
           </>
         )
       }
@@ -75,7 +75,7 @@ function FilteredList() {
       subtitle={ids ? `${groupDigits(ids.size)} selected` : summary}
       title="Observations"
     >
-      <Field
+      <InputField
         autoCorrect={false}
         beside={
           <DateFilter
@@ -98,7 +98,7 @@ function FilteredList() {
       <ObservationList
         empty={
           data && (
-            <NextStep
+            <Placeholder
               action={{ label: 'Clear filters', onPress: () => setFilter(NO_FILTER) }}
               icon="search-outline"
               text="Try another spelling, type or date."

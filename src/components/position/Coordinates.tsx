@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Fact, Icon, Touch, Txt } from '@/components/ui';
+import { Icon, LabelledValue, Touch, Txt } from '@/components/ui';
 import {
   formatDegreesMinutes,
   formatPosition,
@@ -33,7 +33,7 @@ function CopyLine({ of, system, text }: LineProps) {
   return (
     <Touch name={`${of}, ${system}: ${text}. Copy`} onPress={() => void copy()} style={styles.line}>
       <View style={styles.text}>
-        <Fact label={system} value={text.replace(INSIDE_AN_AXIS, '$1\u00a0')} />
+        <LabelledValue label={system} value={text.replace(INSIDE_AN_AXIS, '$1\u00a0')} />
       </View>
       {outcome ? (
         <Txt aria-live="polite" tone="blue" variant="label">
@@ -58,7 +58,7 @@ export function Coordinates({ of, point, withMinutes }: CoordinatesProps) {
       {systems.map((system) => {
         const text = formatPosition(point, system);
         return text === OUTSIDE_LV95 ? (
-          <Fact key={system} label={SYSTEM_NAMES[system]} value={text} variant="body" />
+          <LabelledValue key={system} label={SYSTEM_NAMES[system]} value={text} variant="body" />
         ) : (
           <CopyLine key={system} of={of} system={SYSTEM_NAMES[system]} text={text} />
         );

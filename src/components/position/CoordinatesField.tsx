@@ -1,6 +1,6 @@
 import { Keyboard } from 'react-native';
 
-import { Answer, Button, Field, Notice, Txt } from '@/components/ui';
+import { Answer, Button, InputField, Notice, Txt } from '@/components/ui';
 import type { Place } from '@/domain/bearing/bearing.types';
 import { placeFromText } from '@/domain/bearing/place';
 import { describeChoices, formatRadius, parsePosition, type TextPlace } from '@/domain/geo';
@@ -62,7 +62,7 @@ export function CoordinatesField({
 
   return (
     <>
-      <Field
+      <InputField
         autoCapitalize="none"
         autoCorrect={false}
         error={useShownError(

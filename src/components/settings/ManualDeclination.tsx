@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Field, Notice, Txt } from '@/components/ui';
+import { InputField, Notice, Txt } from '@/components/ui';
 import { isImplausible, modelDeclination } from '@/domain/bearing/declination';
 import { describeDeclination } from '@/domain/bearing/describe';
 import { formatDeclination, parseDeclination } from '@/domain/geo';
@@ -27,7 +27,7 @@ export function ManualDeclination({ deg, onChange }: ManualDeclinationProps) {
   return (
     <>
       {/* The full keyboard, because iOS's number pads have no minus. */}
-      <Field
+      <InputField
         autoCorrect={false}
         error={useShownError(text, 'error' in parsed ? parsed.error : undefined)}
         label="Manual declination"

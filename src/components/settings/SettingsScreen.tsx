@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Answer, Choice, Fact, Page, Panel, Txt } from '@/components/ui';
+import { Answer, Choice, LabelledValue, Page, Panel, Txt } from '@/components/ui';
 import { messageOf } from '@/domain/errors';
 import { SYSTEM_NAMES } from '@/domain/geo';
 import type { Settings } from '@/domain/settings/settings.types';
@@ -58,7 +58,7 @@ export function SettingsScreen() {
         </Txt>
       </Panel>
       <Panel>
-        <Fact label="Units" value="Metres" />
+        <LabelledValue label="Units" value="Metres" />
       </Panel>
       <BackupPanel />
       <Panel title="Privacy">

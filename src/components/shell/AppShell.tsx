@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { NextStep, Page } from '@/components/ui';
+import { Page, Placeholder } from '@/components/ui';
 import { useLaunch } from '@/hooks/useLaunch';
 import { system } from '@/services/system/system';
 import { MAX_WIDTH_PX } from '@/theme';
@@ -31,7 +31,7 @@ export function AppShell() {
         )}
         {error !== undefined && (
           <Page title="Bird Observation Bearing">
-            <NextStep
+            <Placeholder
               action={{ label: 'Try again', onPress: retry }}
               icon="lock-closed-outline"
               text={`Nothing was changed or deleted. ${system.openFailureHint}\n\n${error}`}

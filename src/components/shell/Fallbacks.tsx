@@ -1,6 +1,6 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 
-import { NextStep, Page } from '@/components/ui';
+import { Page, Placeholder } from '@/components/ui';
 
 import { AppWindow } from './AppWindow';
 import { leavePage, openCapture } from './navigation';
@@ -9,7 +9,7 @@ type LoadFailureProps = { error: string; retry(): void };
 
 export function LoadFailure({ error, retry }: LoadFailureProps) {
   return (
-    <NextStep
+    <Placeholder
       action={{ label: 'Try again', onPress: retry }}
       icon="alert-circle-outline"
       text={error}
@@ -33,7 +33,7 @@ export function Crashed({ error, retry }: ErrorBoundaryProps) {
 
 export function NoObservations() {
   return (
-    <NextStep
+    <Placeholder
       action={{ label: 'Capture', onPress: openCapture }}
       icon="telescope-outline"
       text="Point the phone at a bird and take your first bearing."
@@ -45,7 +45,7 @@ export function NoObservations() {
 export function NotFound({ what }: { what: string }) {
   return (
     <Page onBack={leavePage} title="Not found">
-      <NextStep
+      <Placeholder
         action={{ label: 'Go back', onPress: leavePage }}
         icon="help-outline"
         text="It may have been deleted, or the link is wrong."

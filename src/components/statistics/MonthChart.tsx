@@ -21,7 +21,7 @@ export function MonthChart({ months }: MonthChartProps) {
               {name}
             </Txt>
             <View style={styles.bar}>
-              <Meter name={`${name}: ${total}`} share={total && Math.max(0.03, total / most)} />
+              <Meter name={`${name}: ${total}`} fraction={total && Math.max(0.03, total / most)} />
             </View>
             <Txt style={styles.total} variant="small">
               {groupDigits(total)}

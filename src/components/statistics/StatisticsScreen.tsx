@@ -9,9 +9,9 @@ import { useStatistics } from '@/hooks/useRecords';
 import { LoadFailure, NoObservations } from '../shell/Fallbacks';
 import { MonthChart } from './MonthChart';
 
-type ShareProps = { name: string; total: number; of: number };
+type CountBarProps = { name: string; total: number; of: number };
 
-function Share({ name, total, of }: ShareProps) {
+function CountBar({ name, total, of }: CountBarProps) {
   return (
     <Stack gap="xs">
       <Row spreads>
@@ -20,7 +20,7 @@ function Share({ name, total, of }: ShareProps) {
           {groupDigits(total)}
         </Txt>
       </Row>
-      <Meter name={`${name}: ${total}`} share={total / of} />
+      <Meter name={`${name}: ${total}`} fraction={total / of} />
     </Stack>
   );
 }
@@ -55,12 +55,17 @@ function Figures({
       </Panel>
       <Panel title="Top subjects">
         {topSubjects.map(({ subject, total: count }) => (
-          <Share key={subject} name={subject} of={topSubjects[0]?.total ?? count} total={count} />
+          <CountBar
+            key={subject}
+            name={subject}
+            of={topSubjects[0]?.total ?? count}
+            total={count}
+          />
         ))}
       </Panel>
       <Panel title="Bearing and quick">
-        <Share name="Bearing" of={total} total={bearings} />
-        <Share name="Quick" of={total} total={total - bearings} />
+        <CountBar name="Bearing" of={total} total={bearings} />
+        <CountBar name="Quick" of={total} total={total - bearings} />
       </Panel>
     </>
   );

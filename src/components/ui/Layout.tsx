@@ -26,7 +26,7 @@ export function Row({
 }
 
 /** Side by side and sharing the width, or one under another where large text needs the room. */
-export function Cluster({ children }: { children: ReactNode }) {
+export function SideBySide({ children }: { children: ReactNode }) {
   return (
     <View style={styles.cluster}>
       {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}

@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { corner, usePalette } from '@/theme';
 
-type MeterProps = { name: string; share: number; tone?: 'action' | 'blue' };
+type MeterProps = { name: string; fraction: number; tone?: 'action' | 'blue' };
 
-export function Meter({ name, share, tone = 'blue' }: MeterProps) {
+export function Meter({ name, fraction, tone = 'blue' }: MeterProps) {
   const palette = usePalette();
-  const percent = Math.round(share * 100);
+  const percent = Math.round(fraction * 100);
   return (
     <View
       aria-label={name}

@@ -46,7 +46,7 @@ export function Hero({ children, action }: HeroProps) {
   );
 }
 
-type FactProps = {
+type LabelledValueProps = {
   label: string;
   value: string;
   note?: string;
@@ -54,7 +54,13 @@ type FactProps = {
   variant?: 'title' | 'heading' | 'body';
 };
 
-export function Fact({ label, value, note, tone, variant = 'heading' }: FactProps) {
+export function LabelledValue({
+  label,
+  value,
+  note,
+  tone,
+  variant = 'heading',
+}: LabelledValueProps) {
   return (
     <View>
       <Txt tone="muted" variant="label">
@@ -72,10 +78,10 @@ export function Fact({ label, value, note, tone, variant = 'heading' }: FactProp
   );
 }
 
-export function FigureCard(props: FactProps) {
+export function FigureCard(props: LabelledValueProps) {
   return (
     <Panel style={styles.figureCard}>
-      <Fact {...props} variant="title" />
+      <LabelledValue {...props} variant="title" />
     </Panel>
   );
 }

@@ -36,7 +36,7 @@ function RestingTouch(props: TouchProps) {
   );
 }
 
-/** A rest is too short to be drawn: the control would flicker. */
+/** A resting control is not greyed out, since half a second of that would flicker. */
 function PlainTouch({
   name,
   role = 'button',

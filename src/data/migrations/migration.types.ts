@@ -1,4 +1,4 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
 /** `convert` runs after `schema`, in the same transaction, for what SQL cannot compute. */
-export type Migration = { schema: string; convert?(db: SQLiteDatabase): Promise<void> };
+export type VersionUpgrade = { schema: string; convert?(db: SQLiteDatabase): Promise<void> };

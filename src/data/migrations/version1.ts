@@ -1,6 +1,6 @@
-import type { Migration } from './migration.types';
+import type { VersionUpgrade } from './migration.types';
 
-export const version1: Migration = {
+export const version1: VersionUpgrade = {
   schema: `CREATE TABLE bearings (
      id TEXT PRIMARY KEY NOT NULL,
      observerLat REAL NOT NULL, observerLon REAL NOT NULL, observerE REAL, observerN REAL,

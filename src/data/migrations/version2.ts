@@ -12,7 +12,7 @@ import { searchSpellings, subjectKey } from '@/domain/observation/subject';
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings.types';
 
 import { bearingRow } from '../rows';
-import type { Migration } from './migration.types';
+import type { VersionUpgrade } from './migration.types';
 
 const READINGS = `observerLat, observerLon, observerE, observerN, observerAccuracyM, observerSource,
   observerFixAt, observerFixStale, azimuthDeg, azimuthSource, azimuthErrorDeg, magneticAzimuthDeg,
@@ -125,7 +125,7 @@ async function upgradeDraft(db: SQLiteDatabase) {
   );
 }
 
-export const version2: Migration = {
+export const version2: VersionUpgrade = {
   schema,
   async convert(db) {
     await addSecondStations(db);

@@ -1,6 +1,6 @@
 import { withDb, type Db } from '../connection';
 
-/** For the transaction that deletes, so that the debt outlives a crash. */
+/** Notes, in the transaction that deletes, that a scrub is due. So it happens even after a crash. */
 export const oweScrub = (db: Db) => db.execAsync('INSERT OR IGNORE INTO pendingScrub VALUES (1)');
 
 /**

@@ -1,8 +1,8 @@
 import {
   clamp,
   courseBetween,
+  formatCompassPoint,
   formatRoughMetres,
-  formatWind,
   locateTarget,
   projectTarget,
   toRad,
@@ -15,12 +15,12 @@ import type { Bearing } from './bearing.types';
 import { isVague, locate, ownDistance, rayOf } from './locate';
 import { accuracyOf } from './place';
 
-/** Stands in, and is named, where nothing says how far the target is. */
+/** The advice takes this as its example where nothing says how far the target is. */
 const EXAMPLE_DISTANCE_M = 300;
 /** A walk is worth it if it takes the radius below this fraction of what it was. */
 const WORTHWHILE_FRACTION = 0.85;
 
-/** The walk to the side that gives `bearing` a good crossing, tried out on the fit. */
+/** The sideways walk that gives a good crossing, and whether a bearing from there would shrink the radius. */
 function planWalk(bearing: Bearing) {
   const { place, azimuth } = bearing;
   const distanceM = ownDistance(bearing)?.metres ?? EXAMPLE_DISTANCE_M;
@@ -42,7 +42,7 @@ export function walkAdvice(bearing: Bearing): { text: string; isWorthIt: boolean
   const { walkM, isWorthIt } = planWalk(bearing);
   const side = (turnDeg: number) => {
     const deg = trueAzimuth(bearing.azimuth) + turnDeg;
-    return `${formatWind(deg)} (${Math.round(wrap360(deg)) % 360}°)`;
+    return `${formatCompassPoint(deg)} (${Math.round(wrap360(deg)) % 360}°)`;
   };
   const walk = ownDistance(bearing)
     ? 'Walk'

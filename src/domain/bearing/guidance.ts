@@ -2,9 +2,9 @@ import {
   azimuthDigits,
   courseBetween,
   formatAzimuth,
+  formatCompassPoint,
   formatDeclination,
   formatMetres,
-  formatWind,
   type LatLon,
 } from '../geo';
 import { ASSUMED } from './assumptions';
@@ -41,7 +41,7 @@ export function guidance(fix: Fix, nowMs: number, target: LatLon, look?: Bearing
   const figure = formatMetres(Math.round(distanceM));
   const accuracyM = Math.max(ASSUMED.minPlaceAccuracyM, accuracyOf(fix));
   if (distanceM > Math.min(MAX_ARRIVAL_M, accuracyM)) {
-    const line = `${formatAzimuth(azimuthDeg)} true, ${formatWind(azimuthDeg)}`;
+    const line = `${formatAzimuth(azimuthDeg)} true, ${formatCompassPoint(azimuthDeg)}`;
     return { figure, azimuthDeg, line };
   }
 

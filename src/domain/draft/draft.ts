@@ -60,7 +60,7 @@ export function draftOfRecord(record: ObservationRecord): Draft {
 export const hasWork = (draft: Draft) =>
   draft.isTouched || draft.entries.some((entry) => entry.isTouched);
 
-/** It outlives its screen. A quick capture's place and time are worth that by themselves. */
+/** The draft is stored, and listed on Capture. A new quick capture always is: it holds a place and a time. */
 export const isOpen = (draft: Draft) =>
   hasWork(draft) ||
   draft.awaitsShot ||

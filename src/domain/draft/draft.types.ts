@@ -76,7 +76,7 @@ export type Draft = {
   /** The entry that the step is about. */
   entryId: string;
   trail: Visit[];
-  /** Something was changed that no entry tells of. */
+  /** Something other than an entry was changed: the form, the media or the list of bearings. */
   isTouched: boolean;
 };
 
@@ -108,9 +108,9 @@ export type DraftEvent =
   | { type: 'freshFix' }
   | { type: 'next' }
   | { type: 'back' }
-  /** Opens a step to change something, which Back takes back. */
+  /** Opens a step to change something. Back then undoes the change. */
   | { type: 'revise'; step: Step; entryId?: string }
-  /** Opens a draft at a step, with nothing behind it. */
+  /** Opens a draft at a step, from which Back leaves the draft. */
   | { type: 'enterAt'; step?: Step; entryId?: string }
   | { type: 'addBearing'; entryId: string }
   | { type: 'removeBearing'; entryId: string }

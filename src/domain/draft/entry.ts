@@ -50,7 +50,7 @@ function declinationOf({ place, hasMoved }: Entry, reading: Reading): Declinatio
 function placedReading(entry: Entry, reading: Reading): Reading {
   const { deg, north, source, declination: used } = reading;
   const declination = declinationOf(entry, reading);
-  // A compass reads magnetic north, also where only the true value was stored.
+  // Release 0.1.0 stored a lock as true. A new declination needs its magnetic value back.
   const hidesMagnetic = source === 'compass' && north === 'true' && deg !== null && used;
   return hidesMagnetic && declination !== used
     ? { ...reading, declination, north: 'magnetic', deg: roundAzimuth(deg - used.deg) }

@@ -17,7 +17,7 @@ function next(draft: Draft, world: World): Draft {
   if (draft.step === 'bearing' && obstacle?.field === 'position') return goOn(draft, 'observer');
   if (draft.step === 'form' || obstacle) return draft;
   if (draft.step === 'result') return goOn(draft, 'form');
-  // By way of the bearing, so that a distance that was accepted stays when the user goes back.
+  // Returning to the bearing step first ends a change made on the map, so Back no longer undoes it.
   if (draft.step !== 'observer') return goOn(goOn(draft, 'bearing'), 'result');
 
   const { id, placeRule, reading } = entryOf(draft);

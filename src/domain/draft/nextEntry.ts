@@ -115,7 +115,7 @@ function choosePlace(entry: Entry, { place, text }: EventOf<'choosePlace'>): Ent
 
 function followGps(entry: Entry, world: World): Entry {
   const following = withPlace(entry, { place: null, placeRule: 'followsGps' });
-  // A reading's place stands still: the user has said that it is the present one.
+  // With an azimuth already read, "GPS" means that it was read here, so the fix is frozen at once.
   return entry.reading && world.fix ? withFrozenPlace(following, world) : following;
 }
 

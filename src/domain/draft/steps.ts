@@ -55,7 +55,7 @@ const visitOf = ({ step, entryId }: Draft, undo: Visit['undo']): Visit => ({ ste
 /** Reaching a step that is on the trail unwinds to it, so Back never goes in circles. */
 export function goOn(draft: Draft, step: Step, entryId = draft.entryId): Draft {
   const path = [...draft.trail, visitOf(draft, null)];
-  // The steps of a change under way are its own, though the first pass had the same ones.
+  // Within a change begun by `revise`, earlier visits to the same step do not count: Back must still undo it.
   const changeStart = isAboutAll(step) ? 0 : path.findLastIndex((visit) => visit.undo);
   const index = path.findLastIndex(
     (visit, at) =>

@@ -87,7 +87,7 @@ export const formatRadius = (metres: number) => `± ${formatRoughMetres(metres)}
 export const formatDeclination = (deg: number) =>
   `${deg < 0 ? '−' : '+'}${Math.abs(roundTo(deg, 2))}°`;
 
-const WINDS = [
+const COMPASS_POINTS = [
   'north',
   'north-east',
   'east',
@@ -97,4 +97,5 @@ const WINDS = [
   'west',
   'north-west',
 ];
-export const formatWind = (deg: number) => WINDS[Math.round(roundAzimuth(deg) / 45) % 8] ?? '';
+export const formatCompassPoint = (deg: number) =>
+  COMPASS_POINTS[Math.round(roundAzimuth(deg) / 45) % 8] ?? '';

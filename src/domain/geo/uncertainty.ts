@@ -13,7 +13,7 @@ export const SPHERE_ERROR_FRACTION = 0.005;
 /** The ± of a distance that was guessed by eye, or that states none. */
 export const ESTIMATE_ERROR_FRACTION = 0.25;
 
-/** Each source's share of the radius, in metres. */
+/** Each source's part of the radius, in metres. */
 export function uncertaintyParts(input: UncertaintyInput) {
   return {
     observer: 2 * input.observerAccuracyM,

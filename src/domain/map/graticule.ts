@@ -39,18 +39,18 @@ function lv95Lines(view: Viewport, centre: Lv95, step: number): GridLine[] {
   const maxE = Math.min(LV95_AREA.maxE, centre.e + reach(view.width));
   const minN = Math.max(LV95_AREA.minN, centre.n - reach(view.height));
   const maxN = Math.min(LV95_AREA.maxN, centre.n + reach(view.height));
-  const path = (at: (share: number) => Lv95) =>
-    [0, 0.25, 0.5, 0.75, 1].map((share) => toPixel(view, fromLv95(at(share))));
+  const path = (at: (fraction: number) => Lv95) =>
+    [0, 0.25, 0.5, 0.75, 1].map((fraction) => toPixel(view, fromLv95(at(fraction))));
   return [
     ...multiples(minE, maxE, step).map((e): GridLine => ({
       label: groupDigits(e),
       axis: 'vertical',
-      path: path((share) => ({ e, n: maxN - share * (maxN - minN) })),
+      path: path((fraction) => ({ e, n: maxN - fraction * (maxN - minN) })),
     })),
     ...multiples(minN, maxN, step).map((n): GridLine => ({
       label: groupDigits(n),
       axis: 'horizontal',
-      path: path((share) => ({ e: minE + share * (maxE - minE), n })),
+      path: path((fraction) => ({ e: minE + fraction * (maxE - minE), n })),
     })),
   ];
 }

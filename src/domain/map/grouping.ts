@@ -1,6 +1,6 @@
 import type { Pixel } from './map.types';
 
-export type Group<T> = Pixel & { first: T; members: T[] };
+export type PointGroup<T> = Pixel & { first: T; members: T[] };
 
 /** The point's own cell comes first, since most points find their group there. */
 const NEARBY = [0, -1, 1];
@@ -12,8 +12,8 @@ export function groupWithin<T>(
   points: T[],
   pixelOf: (point: T) => Pixel,
   gapPx: number,
-): Group<T>[] {
-  const groups: (Group<T> & { sum: Pixel })[] = [];
+): PointGroup<T>[] {
+  const groups: (PointGroup<T> & { sum: Pixel })[] = [];
   const cells = new Map<number, typeof groups>();
   const isNear = (a: Pixel, b: Pixel) => (a.x - b.x) ** 2 + (a.y - b.y) ** 2 < gapPx ** 2;
 

@@ -65,7 +65,7 @@ export function obstacleToAdding(itemCount: number, freeBytes: number | null): s
 /** A camera that stops at the limit overshoots it by a few frames. */
 const overlength = ({ kind, durationS }: CapturedMedia) =>
   kind === 'video' && durationS !== null && durationS > LIMITS.videoMinutes * 60 + 1
-    ? formatDuration(durationS)
+    ? formatPlayTime(durationS)
     : null;
 
 /** For a gallery pick, which is still in the gallery after its refusal. */
@@ -95,7 +95,7 @@ const ENDINGS = {
 export const describeEnding = (ending: Exclude<RecordingEnding, 'stopped'>, isKept: boolean) =>
   `${ENDINGS[ending]} ${isKept ? 'What it holds is kept.' : 'Nothing was kept.'}`;
 
-export function formatDuration(seconds: number): string {
+export function formatPlayTime(seconds: number): string {
   const whole = Math.round(seconds);
   return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
 }

@@ -56,7 +56,7 @@ const withDistance = station.extend({
   slopeAngleDeg: within(LIMITS.maxSlopeDeg).nullable(),
 });
 
-/** The limits are for what a user enters; a crossing lies where it lies. */
+/** The distance limits bind what a user enters, not a distance that crossing bearings gave. */
 const isInReach = z.refine<{ distanceM: number | null; distanceSource: string | null }>(
   ({ distanceM, distanceSource }) =>
     distanceM === null ||

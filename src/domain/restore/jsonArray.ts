@@ -28,7 +28,7 @@ export async function readJsonArray(
     }
   }
 
-  /** Their places stay, emptied, since the parser counts on them. */
+  /** Their slots in the array stay, emptied, since the parser appends by index. */
   function takeItems(spared: number): unknown[] {
     if (root === undefined) return [];
     if (!Array.isArray(root)) throw new MalformedJson('is not a list of observations');

@@ -23,9 +23,9 @@ async function pack({ stage, texts, files, target, signal, onProgress }: PackReq
   const progress = subscribe((event) => onProgress(0.5 + event.progress * 0.45));
   await cancellable(
     signal,
-    // Only for a list does iOS look between files whether it was cancelled.
+    // iOS checks for a cancel between files only if the source is given as a list.
     () => zip([plainPath(stageFolder)], zipPath, BEST_SPEED),
-    // Android does not look until it has done the whole media folder, but a missing file stops it.
+    // Android checks for a cancel only after the whole media folder, but a missing file stops it.
     () => removeIfPresent(stageFolder),
   ).finally(() => progress.remove());
 

@@ -19,7 +19,7 @@ export type WorkFiles = {
 /** `name` is the entry's name in the archive, and `path` the file's place on the device. */
 export type ArchiveFile = { name: string; path: string; sizeBytes: number };
 
-export type Progress = { signal: AbortSignal; onProgress(share: number): void };
+export type Progress = { signal: AbortSignal; onProgress(fraction: number): void };
 
 export type PackRequest = Progress & {
   /** The work folder that holds the texts, and nothing else. It is used up. */

@@ -149,11 +149,11 @@ describe('an export', () => {
     expect(exportedFiles()).toEqual([]);
   });
 
-  test.each([0, 0.4, 0.7])('cancelled at %d of the way leaves no file', async (share) => {
+  test.each([0, 0.4, 0.7])('cancelled at %d of the way leaves no file', async (fraction) => {
     const app = await withTwoRecords();
     const controller = new AbortController();
     expect(
-      await runExport(app, controller, (done) => done >= share && controller.abort()),
+      await runExport(app, controller, (done) => done >= fraction && controller.abort()),
     ).toBeNull();
     expect(exportedFiles()).toEqual([]);
   });

@@ -15,7 +15,7 @@ export async function launchJobs(fault = null) {
       'recording',
       'deletion',
       'exportRecords',
-      'turns',
+      'locks',
     ].map((job) => jest.requireActual(`@/jobs/${job}`)),
     ...['records', 'listing', 'statistics'].map((repository) =>
       jest.requireActual(`@/data/repositories/${repository}`),
@@ -24,7 +24,7 @@ export async function launchJobs(fault = null) {
   );
   app.idle = async () => {
     await jest.advanceTimersByTimeAsync(1);
-    await app.inTurn(() => {});
+    await app.withRecordsLock(() => {});
   };
   await app.launch();
   await app.idle();

@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Panel } from './Panel';
 import { Txt } from './Txt';
 
-type NextStepProps = {
+type PlaceholderProps = {
   icon: IconName;
   title: string;
   text: string;
@@ -15,7 +15,7 @@ type NextStepProps = {
 };
 
 /** Stands where there is nothing to show, and names what to do about it. */
-export function NextStep({ icon, title, text, action }: NextStepProps) {
+export function Placeholder({ icon, title, text, action }: PlaceholderProps) {
   return (
     <Panel style={styles.panel}>
       <View style={[styles.disc, { backgroundColor: usePalette().coralTint }]}>

@@ -7,7 +7,7 @@ import { useKeptInView } from './FormScroll';
 import { Row } from './Layout';
 import { Txt } from './Txt';
 
-type FieldProps = Omit<TextInputProps, 'style' | 'onBlur'> & {
+type InputFieldProps = Omit<TextInputProps, 'style' | 'onBlur'> & {
   label: string;
   error?: string;
   unit?: string;
@@ -17,7 +17,15 @@ type FieldProps = Omit<TextInputProps, 'style' | 'onBlur'> & {
   onBlur?(): void;
 };
 
-export function Field({ label, error, unit, isLarge, beside, onBlur, ...input }: FieldProps) {
+export function InputField({
+  label,
+  error,
+  unit,
+  isLarge,
+  beside,
+  onBlur,
+  ...input
+}: InputFieldProps) {
   const palette = usePalette();
   const [hasFocus, setHasFocus] = useState(false);
   const inView = useKeptInView(hasFocus ? (error ?? '') : null);
