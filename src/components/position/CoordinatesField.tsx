@@ -48,6 +48,7 @@ export function CoordinatesField({
 }: CoordinatesFieldProps) {
   const parsed = text ? parsePosition(text) : null;
   const choices = parsed && 'choices' in parsed ? parsed.choices : [];
+  const unread = parsed && 'unread' in parsed ? parsed.unread : null;
   const chosen = choices.find(({ value }) => value.lat === place?.lat && value.lon === place.lon);
 
   function onChangeText(typed: string) {
@@ -76,6 +77,12 @@ export function CoordinatesField({
         placeholder="WGS84, LV95, a link or a message"
         value={text}
       />
+      {unread && (
+        <Answer
+          text={`“${unread.text}” was not read. ${unread.advice} Check that the place below is the one you mean.`}
+          title="This text may hold another place"
+        />
+      )}
       {choices.length > 1 && !place && (
         <Answer
           title={`This can mean ${choices.length} places. Which is it?`}

@@ -20,5 +20,10 @@ export type TextPlace = {
   label: string | null;
 };
 
+/** A stretch of the text that may be a position too, and was not read. */
+export type UnreadPosition = { text: string; advice: string };
+
 /** The first place, and in `choices` all of them. With more than one, the user must choose. */
-export type ParsedPosition = (TextPlace & { alternative?: LatLon; choices: TextPlace[] }) | Refusal;
+export type ParsedPosition =
+  | (TextPlace & { alternative?: LatLon; choices: TextPlace[]; unread: UnreadPosition | null })
+  | Refusal;

@@ -37,6 +37,15 @@ describe('pasting', () => {
     ]);
   });
 
+  test('a second position that cannot be read is named, until it is taken out', async () => {
+    const user = await launchApp();
+    await user.tap('Bearing capture');
+    await user.fill({ Coordinates: 'Park at 46.9480, 7.4474, nest is at 32T 381850 5200550' });
+    user.sees(/may hold another place/, /“32T 381850 5200550” was not read. UTM is not supported/);
+    await user.fill({ Coordinates: 'Park at 46.9480, 7.4474' });
+    user.misses(/may hold another place/);
+  });
+
   test('the middle of a map is called that, until a marked place replaces it', async () => {
     const user = await launchApp();
     await user.tap('Bearing capture');

@@ -22,6 +22,12 @@ export type Span = { start: number; end: number };
 export type Candidate = Span &
   Reading & { accuracyM?: number; label?: string; isMapCentre?: boolean };
 
+/** Meant as a position, but faulty or in a notation that is not read. */
+export type Unreadable = Span & Refusal;
+
+/** Numbers among words that could be a position, with too little to show that they are one. */
+export type Lookalike = Span & Pick<Reading, 'points'>;
+
 export type Findings = {
   candidates: Candidate[];
   /** Why something that looks like a position is none. */

@@ -1,17 +1,21 @@
 import { LIMITS } from '@/config/limits';
 
-import type { ParsedPosition, Refusal } from '../geo.types';
+import type { ParsedPosition, Refusal, UnreadPosition } from '../geo.types';
 import { placesOf } from './choose/places';
+import { unreadOf } from './choose/unread';
 import { findLinks } from './find/links';
 import { findInRunningText } from './find/runningText';
-import { findUnsupported, guessUnsupported } from './find/unsupported';
+import { findLikelyUnsupported, findUnsupported, guessUnsupported } from './find/unsupported';
 import { findAsWholeText } from './find/wholeText';
 import { normalise } from './normalise';
-import type { AxisOrder, Findings, Span } from './parse.types';
+import type { AxisOrder, Span } from './parse.types';
 
-const NO_POSITION: Refusal = {
-  error: 'No position was found in this text. Enter the coordinates alone, such as 46.948, 7.4474.',
-};
+const noPosition = (unread: UnreadPosition | null) =>
+  `No position was found in this text. ${
+    unread
+      ? `If “${unread.text}” is one, enter it alone.`
+      : 'Enter the coordinates alone, such as 46.948, 7.4474.'
+  }`;
 const TOO_MANY: Refusal = {
   error: `This text holds over ${LIMITS.pastedPlaces} positions. Paste only the one you mean.`,
 };
@@ -28,7 +32,7 @@ const blankOut = (text: string, spans: Span[]) =>
   );
 
 /** Finds and reads the candidates. The refusals come most telling first. */
-function findAll(text: string): Findings & { faults: Refusal[] } {
+function findAll(text: string) {
   const links = findLinks(text);
   const withoutLinks = blankOut(text, links.spans);
   const unsupported = findUnsupported(withoutLinks);
@@ -40,9 +44,18 @@ function findAll(text: string): Findings & { faults: Refusal[] } {
   const whole = findAsWholeText(links.candidates.length > 0 ? '' : rest, order);
   const isSettled = whole.candidates.some(({ isDoubtful }) => !isDoubtful);
   const running = findInRunningText(isSettled ? '' : rest, order);
+  const candidates = [...links.candidates, ...running.candidates, ...whole.candidates];
   return {
-    candidates: [...links.candidates, ...running.candidates, ...whole.candidates],
+    candidates,
     faults: running.faults,
+    lookalikes: running.lookalikes,
+    unreadable: [
+      ...unsupported,
+      ...running.faults,
+      ...running.refusals,
+      ...findLikelyUnsupported(blankOut(rest, candidates)),
+      ...links.unreadable,
+    ],
     refusals: [
       ...unsupported,
       ...running.faults,
@@ -61,14 +74,15 @@ function findAll(text: string): Findings & { faults: Refusal[] } {
 export function parsePosition(typed: string): ParsedPosition {
   const clean = normalise(typed, LIMITS.pastedChars);
   if ('error' in clean) return clean;
-  const { candidates, refusals, faults } = findAll(clean.text);
+  const { candidates, refusals, faults, unreadable, lookalikes } = findAll(clean.text);
   if (candidates.length > 3 * LIMITS.pastedPlaces) return TOO_MANY;
 
   const choices = placesOf(clean.text, candidates);
   const [first, second] = choices;
-  if (!first) return { error: (refusals[0] ?? NO_POSITION).error };
+  const unread = unreadOf(clean.text, choices, unreadable, lookalikes);
+  if (!first) return { error: refusals[0]?.error ?? noPosition(unread) };
   if (choices.length > LIMITS.pastedPlaces) return TOO_MANY;
   // Taking the only good position unasked would be wrong if the faulty one is meant.
-  if (!second && faults[0]) return faults[0];
-  return { ...first, ...(second && { alternative: second.value }), choices };
+  if (!second && faults[0]) return { error: faults[0].error };
+  return { ...first, ...(second && { alternative: second.value }), choices, unread };
 }

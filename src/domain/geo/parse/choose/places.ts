@@ -1,7 +1,7 @@
 import type { LatLon, TextPlace } from '../../geo.types';
 import { courseBetween } from '../../sphere';
 import type { Candidate } from '../parse.types';
-import { statedAccuracy } from './accuracy';
+import { leadInOf, statedAccuracies, type Accuracy } from './accuracy';
 import { labelsOf, toLabel } from './labels';
 
 /** One reading of one candidate, with what the text around it says. */
@@ -9,7 +9,7 @@ type Mention = {
   candidate: Candidate;
   value: LatLon;
   label: string | null;
-  accuracy: ReturnType<typeof statedAccuracy>;
+  accuracies: Accuracy[];
 };
 
 /** Other programs convert between the systems by formulas that differ by this much. */
@@ -20,12 +20,16 @@ function mentionsOf(text: string, candidates: Candidate[]): Mention[] {
   const labels = labelsOf(text, inOrder);
   return inOrder.flatMap((candidate, index) => {
     const next = inOrder.find(({ start }) => start >= candidate.end);
-    const [restOfParagraph = ''] = text.slice(candidate.end, next?.start).split('\n\n');
-    const leadIn = index === 0 ? text.slice(0, candidate.start) : '';
-    const accuracy =
-      candidate.accuracyM ?? statedAccuracy(restOfParagraph) ?? statedAccuracy(leadIn);
+    const previous = inOrder.filter(({ end }) => end <= candidate.start).at(-1);
+    const before = text.slice(previous?.end, candidate.start);
+    const after = text.slice(candidate.end, next?.start);
+    const accuracies = [
+      ...statedAccuracies(previous ? leadInOf(before) : before),
+      ...(candidate.accuracyM ? [candidate.accuracyM] : []),
+      ...statedAccuracies(next ? after.slice(0, after.length - leadInOf(after).length) : after),
+    ];
     const label = labels[index] ?? toLabel(candidate.label ?? '', 'first');
-    return candidate.points.map((value) => ({ candidate, value, label, accuracy }));
+    return candidate.points.map((value) => ({ candidate, value, label, accuracies }));
   });
 }
 
@@ -37,10 +41,10 @@ function toleranceM(a: Candidate, b: Candidate): number {
   return CONVERSION_M + (a.isMapCentre || b.isMapCentre ? 1 : 3) * precisionM;
 }
 
-type Group = [Mention, ...Mention[]];
+type MentionsOfPlace = [Mention, ...Mention[]];
 
-function groupByPlace(mentions: Mention[]): Group[] {
-  const groups: Group[] = [];
+function groupByPlace(mentions: Mention[]): MentionsOfPlace[] {
+  const groups: MentionsOfPlace[] = [];
   for (const mention of mentions) {
     const apartM = (other: Mention) => courseBetween(other.value, mention.value).distanceM;
     const [nearest] = groups
@@ -55,7 +59,7 @@ function groupByPlace(mentions: Mention[]): Group[] {
 }
 
 /** Where another mention bears out one reading of a candidate, its other readings are wrong. */
-function withoutDisproved(groups: Group[]): Group[] {
+function withoutDisproved(groups: MentionsOfPlace[]): MentionsOfPlace[] {
   const borneOut = groups.filter((group) => group.length > 1).flat();
   return groups.filter(
     ([mention, another]) =>
@@ -63,19 +67,18 @@ function withoutDisproved(groups: Group[]): Group[] {
   );
 }
 
-function toPlace(group: Group): TextPlace {
+function toPlace(group: MentionsOfPlace): TextPlace {
   // A later mention has to be clearly finer, or a rounded conversion would replace its source.
   const finest = group.reduce((best, next) =>
     next.candidate.precisionM < best.candidate.precisionM / 2 ? next : best,
   );
-  const stated = group
-    .map(({ accuracy }) => accuracy)
-    .filter((accuracy) => typeof accuracy === 'number');
+  const accuracies = group.flatMap((mention) => mention.accuracies);
+  const stated = accuracies.filter((accuracy) => typeof accuracy === 'number');
   return {
     value: finest.value,
     system: finest.candidate.system,
     precisionM: Math.max(finest.candidate.precisionM, ...stated),
-    isAccuracyUnknown: stated.length === 0 && group.some(({ accuracy }) => accuracy === 'unknown'),
+    isAccuracyUnknown: stated.length === 0 && accuracies.includes('unknown'),
     isMapCentre: finest.candidate.isMapCentre ?? false,
     label: group.find(({ label }) => label)?.label ?? null,
   };

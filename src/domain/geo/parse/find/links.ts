@@ -1,5 +1,5 @@
 import type { Refusal } from '../../geo.types';
-import type { Candidate, Findings, Span } from '../parse.types';
+import type { Candidate, Findings, Span, Unreadable } from '../parse.types';
 import { readPosition } from '../read/readPosition';
 import { takeApart, type Getter, type Link } from './linkParts';
 import { SITES, type Site } from './sites';
@@ -11,6 +11,9 @@ const LINK_BODY = String.raw`(?:(?<=(?:geo: ?|q=|query=|ll=)-?[\d.]{1,20}), (?=-
 const LINK = new RegExp(`(?:${LINK_START})${LINK_BODY}`, 'gi');
 /** The last character that is no closing punctuation and no emoji: the `7` of `…=7).` */
 const LAST_OF_LINK = /[\w/=°-][^\w/=°-]*$/;
+
+/** `maps.app.goo.gl/…`, `s.geo.admin.ch/…`: it stands for a place even where none can be read. */
+const MAP_LINK = /^geo:|\bmap[sy]?\b|openstreetmap|osm|geo\.admin|waze|w3w|what3words|plus\.codes/i;
 
 /** People bring what they mean to within about a quarter of a phone's width of the middle. */
 const CENTRE_PX = 100;
@@ -26,6 +29,7 @@ const NO_DESTINATION = {
     'This link is a route, and holds no coordinates of its destination. Share the place itself.',
 };
 
+type LinkFindings = Findings & { spans: Span[]; unreadable: Unreadable[] };
 type LinkPlace = Omit<Candidate, keyof Span>;
 
 const readAll = (link: Link, site: Site, getters: Getter[] = []) =>
@@ -64,8 +68,8 @@ function readLink(link: Link, site: Site): LinkPlace[] | Refusal {
 }
 
 /** The places that the text's links carry. No link is followed. */
-export function findLinks(text: string): Findings & { spans: Span[] } {
-  const found: Findings & { spans: Span[] } = { candidates: [], refusals: [], spans: [] };
+export function findLinks(text: string): LinkFindings {
+  const found: LinkFindings = { candidates: [], refusals: [], spans: [], unreadable: [] };
   for (const { 0: match, index: start } of text.matchAll(LINK)) {
     const address = match.slice(0, match.search(LAST_OF_LINK) + 1);
     const span = { start, end: start + address.length };
@@ -75,6 +79,7 @@ export function findLinks(text: string): Findings & { spans: Span[] } {
     found.spans.push(span);
     if ('error' in places) found.refusals.push(places);
     else found.candidates.push(...places.map((place) => ({ ...place, ...span, notation: 'link' })));
+    if ('error' in places && MAP_LINK.test(address)) found.unreadable.push({ ...span, ...places });
   }
   return found;
 }

@@ -2,15 +2,14 @@ import { toLv95 } from '../../lv95';
 import type { Reading } from '../parse.types';
 import { WHOLE_METRES } from '../read/grid';
 import { EAST, LATITUDE, LETTERS, LONGITUDE, NORTH, SOUTH, WEST } from '../words';
+import type { Surroundings } from './surroundings';
 
 /** A stretch of running text that has a notation's shape, and what speaks for it. */
-export type Evidence = {
+export type Evidence = Surroundings & {
   text: string;
   /** How many decimals each of its numbers has. */
   decimals: number[];
   reading: Reading | null;
-  /** Nothing but a caption or a remark shares its line. */
-  standsAlone: boolean;
 };
 
 export type Notation = {
@@ -23,7 +22,8 @@ export type Notation = {
 
 const word = (words: string) =>
   `(?<![${LETTERS}]|[${LETTERS}]')(?:${words})(?![${LETTERS}]|'[${LETTERS}])`;
-export const HEMISPHERE = word(`${NORTH}|${SOUTH}|${EAST}|${WEST}|o`);
+/** `N`, `Süd`, but not the start of `S-Wand` */
+export const HEMISPHERE = `${word(`${NORTH}|${SOUTH}|${EAST}|${WEST}|o`)}(?!-[${LETTERS}]{2})`;
 /** `lat `, `Long.: `, `"lng": "` */
 export const AXIS_LABEL = String.raw`${word(`${LATITUDE}|${LONGITUDE}`)}[."]? ?[:=]? ?"?`;
 const GRID_LETTER = word(`${NORTH}|${EAST}|[oxy]`);
@@ -53,6 +53,9 @@ const METRES = String.raw`(?:${WHOLE_METRES})(?:[.,]\d{1,4})?(?!\d)(?: ?m(?![a-d
 
 /** `, ` or ` / ` or a line break */
 const GAP = String.raw`(?: ?[,;/|·•]\s?|\s)`;
+/** ` - `, `-` */
+const DASH = '(?: - |- ?)';
+const GAP_OR_DASH = `(?:${GAP}|${DASH})`;
 /** Letters keep the halves apart by themselves, and a dash beside them is no minus. */
 const WIDE_GAP = String.raw`"?(?:\s?[,;/|·•&-]\s?"?| (?:and|und|et) |\s)?`;
 
@@ -60,18 +63,20 @@ const WIDE_GAP = String.raw`"?(?:\s?[,;/|·•&-]\s?"?| (?:and|und|et) |\s)?`;
 const START = String.raw`(?<![${LETTERS}\d]|\d[.:']|\d° ?|(?<![${LETTERS}\d])-(?=\d))`;
 /** Nor before the seconds that belong to its minutes. */
 const END = String.raw`(?![${LETTERS}\d]|[.:']\d|'? ?\d{1,2}(?:[.,]\d+)?")`;
-/** `0.1234, 0.5678 kg`. Nothing is measured to five decimals. */
-const NO_UNIT = `(?!(?<!\\d{5}) ?(?:%|°[cf]|${word('[kcm]?m|[km]?g|k?hz|ha|m?s|h|chf|eur')}))`;
 
 /** Two halves of the same shape, so that a count or a time beside one is not taken for its end. */
-function pairOf(halves: string[], gap: string, end = END): RegExp {
+function pairOf(halves: string[], gap: string): RegExp {
   const pairs = halves.map((half) => half + gap + half);
-  return new RegExp(`${START}(?:${pairs.join('|')})${end}`, 'gi');
+  return new RegExp(`${START}(?:${pairs.join('|')})${END}`, 'gi');
 }
 
 const isInLv95Area = ({ reading }: Evidence) => reading?.points.slice(0, 1).some(toLv95) ?? false;
 const hasDecimals = ({ decimals }: Evidence, least: number) =>
   decimals.every((count) => count >= least);
+
+/** `0.1234, 0.5678 kg`. Nothing is measured to five decimals, or to four that fit Switzerland. */
+const isMeasurement = (evidence: Evidence) =>
+  evidence.hasUnit && (evidence.decimals.at(-1) ?? 0) < (isInLv95Area(evidence) ? 4 : 5);
 
 /** `3.5 s, 2.5 w` is no position, and `3.5 S, 2.5 W` is. */
 const hasTrueHemispheres = (evidence: Evidence) =>
@@ -84,6 +89,7 @@ const MONTH_AND_YEAR = /(?<!\d)(?:0?\d|1[0-2])\. ?(?:19|20)\d\d(?!\d)/g;
 
 function isDecimalPosition(evidence: Evidence): boolean {
   const { text, standsAlone } = evidence;
+  if (isMeasurement(evidence)) return false;
   // Four decimals are more than times, prices and thousands have.
   const isFine = /\d[.,]\d{4}|\. \d{5}/.test(text.replace(MONTH_AND_YEAR, ''));
   if (isInLv95Area(evidence)) return isFine || hasDecimals(evidence, 3) || standsAlone;
@@ -92,12 +98,18 @@ function isDecimalPosition(evidence: Evidence): boolean {
   return standsAlone && hasDecimals(evidence, 3) && /\.\d\d[1-9](?!\d)/.test(text);
 }
 
-function isGridPosition({ text, reading, standsAlone }: Evidence): boolean {
+function isGridPosition(evidence: Evidence): boolean {
+  const { text, reading } = evidence;
   if (reading?.system === 'wgs84') return false;
   const hasSevenDigits = reading ? reading.system === 'lv95' : /\d'?\d{3}'?\d{3}/.test(text);
-  if (hasSevenDigits || /[/a-ln-z]/i.test(text)) return true;
-  // Six digits can be a flock or a phone number: those are round, or come in other groups.
-  return !/\d[ .,]\d{3}(?!\d)/.test(text) && (standsAlone || !/000\D+\d+'?000$/.test(text));
+  if (hasSevenDigits || /[a-ln-z]/i.test(text)) return true;
+  // Six digits can be a flock, a sum, a ring or a phone number, so more has to speak for them.
+  const hasSlash = text.includes('/');
+  const isRound = /000\D+\d+\D?000$/.test(text);
+  const isGroupedLikeCounts = /\d[ .,]\d{3}(?!\d)/.test(text);
+  if (evidence.isCalledNumber || (isGroupedLikeCounts && !hasSlash)) return false;
+  if (isRound) return evidence.isCalledPlace && (hasSlash || evidence.endsClause);
+  return evidence.isCalledPlace || hasSlash || evidence.standsAlone;
 }
 
 /** The shapes that a position has among other words. */
@@ -128,18 +140,18 @@ export const NOTATIONS: Notation[] = [
         `${AXIS_LABEL}(?:${HEMISPHERE} ?)?${SIGN}${angle}`,
       ]),
       WIDE_GAP,
-      END + NO_UNIT,
     ),
     // `Breite 12.5, Länge 30.2` may be the size of an egg.
     isPosition: (evidence) =>
-      /lat|φ/i.test(evidence.text) || hasDecimals(evidence, 3) || isInLv95Area(evidence),
+      !isMeasurement(evidence) &&
+      (/lat|φ/i.test(evidence.text) || hasDecimals(evidence, 3) || isInLv95Area(evidence)),
     namesAxes: true,
   },
   {
     // 46°56.88' -7°26.844'
     pattern: pairOf(
       WITH_SIGNS.map((angle) => SIGN + angle),
-      GAP,
+      GAP_OR_DASH,
     ),
     // `45°30', 12°30'` may be two azimuths.
     isPosition: (evidence) =>
@@ -154,13 +166,24 @@ export const NOTATIONS: Notation[] = [
   },
   {
     // 46.948, -7.4474
-    pattern: pairOf([SIGN + DECIMAL], GAP, END + NO_UNIT),
+    pattern: pairOf([SIGN + DECIMAL], GAP),
     isPosition: isDecimalPosition,
     namesAxes: false,
   },
   {
+    // 46.9480 - 7.4474
+    pattern: pairOf([SIGN + DECIMAL], DASH),
+    // `1.200 - 2.300` is a range.
+    isPosition: (evidence) =>
+      hasDecimals(evidence, isInLv95Area(evidence) ? 3 : 4) && isDecimalPosition(evidence),
+    namesAxes: false,
+  },
+  {
     // 2'570'150 / 1'203'420, E 2570150 N 1203420
-    pattern: pairOf([`${GRID_LETTER} ?[:=]? ?${METRES}`, `${METRES} ?${GRID_LETTER}`, METRES], GAP),
+    pattern: pairOf(
+      [`${GRID_LETTER} ?[:=]? ?${METRES}`, `${METRES} ?${GRID_LETTER}`, METRES],
+      GAP_OR_DASH,
+    ),
     isPosition: isGridPosition,
     namesAxes: false,
   },

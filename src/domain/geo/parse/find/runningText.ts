@@ -1,23 +1,24 @@
 import type { Refusal } from '../../geo.types';
-import type { AxisOrder, Candidate, Findings, Reading, Span } from '../parse.types';
+import type { AxisOrder, Candidate, Lookalike, Reading, Span, Unreadable } from '../parse.types';
 import { distinctPoints } from '../read/degrees';
 import { readPosition } from '../read/readPosition';
 import { HEMISPHERE, NOTATIONS, type Notation } from './notations';
+import { surroundingsOf } from './surroundings';
 
-/** A stretch that is meant as a position. Of two that share a number, the lower `doubt` wins. */
-type Match = Span & { result: Reading | Refusal; doubt: number; namesAxes: boolean };
+/** A stretch that has a position's shape. Of two that share a number, the lower `doubt` wins. */
+type Match = Span & {
+  result: Reading | Refusal;
+  doubt: number;
+  namesAxes: boolean;
+  isPosition: boolean;
+};
 
-/** How far to either side of a match its surroundings are looked at. */
-const NEARBY_CHARS = 30;
-/** `Nest: `, `📍 ` or the start of a line */
-const CAPTION_END = /(?:^|[\n:])[^\da-z\n]*$/i;
-/** `.`, ` (Nest)`, ` ± 50 m` or the end of a line */
-const REMARK_START = /^[^\da-z\n]*(?:$|[\n(±])/i;
 /** The `S` of `S 33.9249, 18.4241` */
 const LETTER_BEFORE = /(?<![^\s(:])[NSEW] ?$/;
-/** The `W` of `33.9249, 70.6000 W`, but not of `7.62815 west of the lake` */
+const SIDES = 'side|shore|bank|face|slope|wall|cliff|ridge|edge|end|wand|ufer|hang|seite|grat|rand';
+/** The `W` of `33.9249, 70.6000 W`, but not of `7.62815 west of the lake` or `7.62815 W shore` */
 const HEMISPHERE_AFTER = new RegExp(
-  `^ ?${HEMISPHERE}(?![ -]?(?:\\d|of|vo[nm]|d[eiu']|side|shore|bank|${HEMISPHERE}))`,
+  `^ ?${HEMISPHERE}(?![ -]?(?:\\d|of|vo[nm]|d[eiu']|${SIDES}|${HEMISPHERE}))`,
   'i',
 );
 
@@ -52,15 +53,14 @@ function doubtOf(pair: string, decimals: number[], namesAxes: boolean): number {
 
 function examine(text: string, span: Span, notation: Notation, order: AxisOrder): Match[] {
   const pair = text.slice(span.start, span.end);
-  const before = text.slice(Math.max(0, span.start - NEARBY_CHARS), span.start);
-  const after = text.slice(span.end, span.end + NEARBY_CHARS);
+  const surroundings = surroundingsOf(text, span);
+  const { before, after } = surroundings;
   const result = readPosition(pair, order);
-  const reading = result && 'points' in result ? result : null;
+  if (!result || (surroundings.isMoney && !notation.namesAxes)) return [];
+  const reading = 'points' in result ? result : null;
   const decimals = [...pair.matchAll(/\d[\d']*(?:(?:\. ?|,)(?<decimals>\d+))?/g)].map(
     ({ groups }) => groups?.decimals?.length ?? 0,
   );
-  const standsAlone = CAPTION_END.test(before) && REMARK_START.test(after);
-  if (!result || !notation.isPosition({ text: pair, decimals, reading, standsAlone })) return [];
 
   const { namesAxes } = notation;
   const isBareDegrees = reading?.system === 'wgs84' && !namesAxes;
@@ -70,6 +70,7 @@ function examine(text: string, span: Span, notation: Notation, order: AxisOrder)
       result: isBareDegrees ? withLoneHemisphere(reading, before, pair, after) : result,
       doubt: doubtOf(pair, decimals, namesAxes),
       namesAxes,
+      isPosition: notation.isPosition({ ...surroundings, text: pair, decimals, reading }),
     },
   ];
 }
@@ -95,6 +96,15 @@ function withoutOverlaps(matches: Match[]): Match[] {
   return [...winners, ...rivals];
 }
 
+const readingsOf = (matches: Match[]) =>
+  matches.flatMap(({ start, end, result }) =>
+    'points' in result ? [{ start, end, ...result }] : [],
+  );
+const refusalsOf = (matches: Match[]) =>
+  matches.flatMap(({ start, end, result }) =>
+    'error' in result ? [{ start, end, ...result }] : [],
+  );
+
 /**
  * The positions that stand among other words. `faults` are those that name their axes and still
  * cannot be read.
@@ -102,18 +112,22 @@ function withoutOverlaps(matches: Match[]): Match[] {
 export function findInRunningText(
   text: string,
   order: AxisOrder,
-): Findings & { faults: Refusal[] } {
-  const matches = NOTATIONS.flatMap((notation) =>
+): {
+  candidates: Candidate[];
+  refusals: Unreadable[];
+  faults: Unreadable[];
+  lookalikes: Lookalike[];
+} {
+  const shapes = NOTATIONS.flatMap((notation) =>
     allMatches(text, notation.pattern).flatMap((span) => examine(text, span, notation, order)),
   );
+  const matches = shapes.filter(({ isPosition }) => isPosition);
   const readable = withoutOverlaps(matches.filter(({ result }) => 'points' in result));
-  const unreadable = matches.filter((match) => !readable.some((other) => overlaps(other, match)));
-  const refusalsOf = (list: Match[]) =>
-    list.map(({ result }) => result).filter((result) => 'error' in result);
+  const isLeftOver = (match: Match) => !readable.some((other) => overlaps(other, match));
+  const unreadable = matches.filter(isLeftOver);
   return {
-    candidates: readable.flatMap(({ start, end, result }): Candidate[] =>
-      'points' in result ? [{ start, end, ...result }] : [],
-    ),
+    candidates: readingsOf(readable),
+    lookalikes: readingsOf(shapes.filter(({ isPosition }) => !isPosition).filter(isLeftOver)),
     refusals: refusalsOf(unreadable.filter(({ doubt, namesAxes }) => !namesAxes || doubt > 0)),
     faults: refusalsOf(unreadable.filter(({ doubt, namesAxes }) => namesAxes && doubt === 0)),
   };
