@@ -6,6 +6,7 @@ const phone = (width, height, textPercent) => ({
 
 export const VIEWS = {
   '390x844': phone(390, 844, 100),
+  '390x844-dark': { ...phone(390, 844, 100), colorScheme: 'dark' },
   '360x640': phone(360, 640, 100),
   '360x640-large-text': phone(360, 640, 150),
 };
