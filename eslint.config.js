@@ -43,6 +43,13 @@ module.exports = defineConfig([
         'error',
         { patterns: ['react', 'react-*', '@react-*', 'expo', 'expo-*', '@expo/*', 'zustand'] },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: ':matches(Program, ExportNamedDeclaration) > VariableDeclaration[kind=let]',
+          message: 'The domain keeps no state.',
+        },
+      ],
     },
   },
   {

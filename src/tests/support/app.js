@@ -14,6 +14,8 @@ export async function launchApp(initialUrl = '/') {
   restartProcess();
   const library = require('expo-router/testing-library');
   const { act, fireEvent } = library;
+  // Mounting renews all of the router's state but this, where the last launch may have left a step.
+  require('expo-router/build/global-state/routingQueue').routingQueue.queue = [];
   const { phone } = globalThis;
   const now = phone.launch === 1 ? Date.parse('2027-01-06T09:30:00+01:00') : Date.now();
   globalThis.closeApp = library.renderRouter('./app', { initialUrl }).unmount;
@@ -46,9 +48,10 @@ export async function launchApp(initialUrl = '/') {
     async tap(...names) {
       for (const name of names) {
         // A control that undoes something rests for a moment, which a person's aim outlasts.
-        if (last(name).props.accessibilityState?.disabled)
-          await user.wait(require('@/components/ui/useRest').REST_MS);
-        fireEvent.press(last(name));
+        const control = last(name);
+        const isResting = control.props.accessibilityState?.disabled;
+        if (isResting) await user.wait(require('@/components/ui/useRest').REST_MS);
+        fireEvent.press(isResting ? last(name) : control);
         user.taps++;
         await user.wait();
       }

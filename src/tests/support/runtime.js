@@ -3,31 +3,41 @@ const { Script } = require('node:vm');
 const { default: Runtime } = require('jest-runtime');
 
 const isOurs = (file) => !/[\\/]node_modules[\\/]/.test(file);
-/** The router keeps where the app is, and expo-sqlite holds on to the stand-in for its native module. */
-const lastsOneLaunch = (file) => isOurs(file) || /node_modules[\\/]expo-(router|sqlite)/.test(file);
+/** ESLint sees to it that the domain keeps no variable. */
+const isStateless = (file) => /[\\/]src[\\/](config|domain)[\\/]/.test(file);
+/** expo-sqlite's own JavaScript holds on to the stand-in for its native module. */
+const lastsOneLaunch = (file) =>
+  isOurs(file) ? !isStateless(file) : /node_modules[\\/]expo-sqlite/.test(file);
 
 const standInFactories = new WeakSet();
 const scripts = new Map();
 
-/** Jest searches the disk anew at every `require` of an aliased name, such as `@/…` or `react-native`. */
-function rememberAliases(resolver) {
-  if (Object.hasOwn(resolver, 'resolveStubModuleName')) return;
-  const resolve = resolver.resolveStubModuleName.bind(resolver);
-  const files = new Map();
-  resolver.resolveStubModuleName = (from, name) => {
-    if (!files.has(name)) files.set(name, resolve(from, name));
-    return files.get(name);
+/** Makes a method answer from memory for a file and a name that it has seen. */
+function remember(owner, method, keyOf = (file, name) => [file, name]) {
+  if (Object.hasOwn(owner, method)) return;
+  const compute = owner[method].bind(owner);
+  const byFile = new Map();
+  owner[method] = (...args) => {
+    const [file, name] = keyOf(...args);
+    const byName = byFile.get(file) ?? byFile.set(file, new Map()).get(file);
+    if (!byName.has(name)) byName.set(name, compute(...args));
+    return byName.get(name);
   };
 }
 
 /**
- * Jest's module loader, but `jest.resetModules()` renews only the app and the stand-ins. The libraries
- * stay loaded for the whole test file: evaluating them again would take most of each launch.
+ * Jest's module loader, but `jest.resetModules()` renews only the app's state and the stand-ins. The
+ * libraries stay loaded for the whole test file: evaluating them again would take most of each launch.
  */
 module.exports = class extends Runtime {
   constructor(config, environment, resolver, ...rest) {
-    rememberAliases(resolver);
     super(config, environment, resolver, ...rest);
+    // Jest works these out anew at every `require`, and for `@/…` or `react-native` searches the disk.
+    remember(resolver, 'resolveStubModuleName', (_, name) => ['', name]);
+    remember(resolver, 'getModuleID', (_, file, name) => [file, name]);
+    remember(resolver, 'getMockModule');
+    remember(this, '_resolveCjsModule');
+    remember(this, 'transformFile', (file, options) => [file, options?.isInternalModule]);
   }
 
   setMock(from, moduleName, factory, options) {
