@@ -61,3 +61,17 @@ test('a cross bearing is saved and reopened', async ({ user, page }) => {
   await page.reload();
   await user.sees('379.5 m');
 });
+
+test.describe(() => {
+  test.use({ viewport: { width: 360, height: 640 } });
+
+  test('Keep for later returns to the dial, also from a row far below it', async ({ user }) => {
+    await user.point(10);
+    await user.open();
+    await user.point(20);
+    await user.sees('true');
+    await user.tap('Lock bearing', 'Keep for later', 'Add a bearing to Unnamed', 'Keep for later');
+    await expect(user.control('Lock bearing')).toBeInViewport({ ratio: 1 });
+    await user.seesInView('1 open');
+  });
+});

@@ -63,7 +63,7 @@ async function bearingSteps(user, look) {
   await user.sees('Where was this azimuth taken?');
   await look('taken-where');
   await user.tap('Taken here');
-  await user.sees(/^Target \d+ m from here/);
+  await user.sees(/^Target \d+ m out/);
   await look('cross-bearing');
   await user.standAt(46.948, 7.4474);
   await user.tap('Next');

@@ -1,4 +1,4 @@
-import { provisionalUntilMs } from '@/domain/draft/draft';
+import { fixWantedUntilMs } from '@/domain/draft/draft';
 import type { Draft, DraftEvent } from '@/domain/draft/draft.types';
 import { nextDraft } from '@/domain/draft/nextDraft';
 import type { LatLon } from '@/domain/geo';
@@ -8,17 +8,17 @@ import { draftOf, putDraft } from '@/store/draftStore';
 
 import { compassNow, worldNow } from './liveReadings';
 
-/** Resolves to whether a fresh fix came in time to replace a provisional one in the draft. */
+/** Resolves to whether the draft was waiting for a fresh fix, and one came in time. */
 export async function freshFixFor(draft: Draft): Promise<boolean> {
-  const waitMs = provisionalUntilMs(draft) - Date.now();
+  const waitMs = fixWantedUntilMs(draft) - Date.now();
   return waitMs > 0 && awaitFreshFix(waitMs);
 }
 
-/** Puts the draft in the store. If it has just taken a provisional fix, the GPS runs on for it. */
+/** Puts the draft in the store. If it has just begun to wait for a fresh fix, the GPS runs on for it. */
 export function keepDraft(draft: Draft) {
   const before = draftOf(draft.id);
   putDraft(draft);
-  if (before && provisionalUntilMs(before) >= provisionalUntilMs(draft)) return;
+  if (before && fixWantedUntilMs(before) >= fixWantedUntilMs(draft)) return;
   void freshFixFor(draft).then((hasCome) => hasCome && dispatch(draft.id, { type: 'freshFix' }));
 }
 

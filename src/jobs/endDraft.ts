@@ -79,4 +79,5 @@ export async function keepForLater(draftId: string) {
     );
   stopRecording(draftId);
   if (!(await mirrorDrafts())) throw new Error('It could not be stored. Is the storage full?');
+  useDraftStore.setState({ lastKeptMs: Date.now() });
 }

@@ -18,18 +18,19 @@ import { mirrorDrafts } from './draftMirror';
 import { workOn, type DraftWork } from './draftWork';
 import { ignoreFailure } from './locks';
 
+const CUT_SHORT = 'The app was closed while media was being added. Check that all of it is here.';
 const ADDING = { doing: 'adding' } as const;
 
 const stopAwaiting = ({ draftId, gone }: DraftWork) =>
   gone.aborted || dispatch(draftId, { type: 'awaitShot', isAwaited: false });
 
-/** Android may end the app while a picker is open, so the draft is stored as the one that waits. */
-async function pickFor(work: DraftWork, pick: () => Promise<CapturedMedia[]>) {
+/** The system may end the app before the last item is in, so the draft is stored as the one that waits. */
+async function whileAwaiting(work: DraftWork, pickAndAttach: () => Promise<unknown>) {
   for (const { id, awaitsShot } of allDrafts())
     if (awaitsShot !== (id === work.draftId))
       dispatch(id, { type: 'awaitShot', isAwaited: !awaitsShot });
   await mirrorDrafts();
-  return work.gone.aborted ? [] : pick().finally(() => stopAwaiting(work));
+  if (!work.gone.aborted) await pickAndAttach().finally(() => stopAwaiting(work));
 }
 
 /** A shot cannot be taken again, so neither its length nor the free space refuses it. */
@@ -45,15 +46,15 @@ export const addFromCamera = (draftId: string, kind: 'photo' | 'video') =>
     if (!(await askForCamera())) return 'camera';
     if (kind === 'video' && videoNeedsMicrophone() && !(await askForMicrophone()))
       return 'microphone';
-    return attachShots(work, await pickFor(work, () => openCamera(kind)));
+    return whileAwaiting(work, async () => attachShots(work, await openCamera(kind)));
   });
 
 export const addFromGallery = (draftId: string) =>
-  addMedia(draftId, ADDING, async (work) => {
-    const picked = await pickFor(work, () => openGallery(LIMITS.mediaItems - itemCount(draftId)));
+  addMedia(draftId, ADDING, (work) => whileAwaiting(work, async () => {
+    const picked = await openGallery(LIMITS.mediaItems - itemCount(draftId));
     const shortage = obstacleToAdding(0, await mediaFiles.freeBytes());
     await attach(work, picked, (item) => shortage ?? lengthFault(item));
-  });
+  }));
 
 /** For launch, and again for resuming a draft, since Android may deliver the shot a moment late. */
 export function recoverShots() {
@@ -61,8 +62,10 @@ export function recoverShots() {
   return ignoreFailure(
     workOn(draftId, ADDING, async (work) => {
       const shots = await takePendingShots();
+      if (shots.length === 0) return notify(work, CUT_SHORT, true);
+      setNotices(draftId, []);
       await attachShots(work, shots);
-      if (shots.length > 0) stopAwaiting(work);
+      stopAwaiting(work);
     }),
   );
 }

@@ -45,15 +45,12 @@ export function resume(draftId: string): string {
   return draftId;
 }
 
-export function resumeAt(draftId: string, step?: Step, entryId?: string): string {
+export function resumeAt(draftId: string, step: Step, entryId?: string): string {
   dispatch(draftId, { type: 'enterAt', step, entryId });
   return draftId;
 }
 
-export const addBearing = (draftId: string) =>
+export function addBearing(draftId: string): string {
   dispatch(draftId, { type: 'addBearing', entryId: newUuid() });
-
-export function resumeWithBearing(draftId: string): string {
-  addBearing(draftId);
-  return resumeAt(draftId);
+  return draftId;
 }

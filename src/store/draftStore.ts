@@ -7,6 +7,8 @@ type DraftState = {
   drafts: Record<string, Draft>;
   /** The draft whose screen is open or opening. Only navigation reads it: jobs are given an id. */
   shownId: string | null;
+  /** When "Keep for later" last worked. */
+  lastKeptMs: number | null;
   /** How many stored drafts could not be read at this launch. */
   setAsideCount: number;
 };
@@ -14,6 +16,7 @@ type DraftState = {
 export const useDraftStore = create<DraftState>(() => ({
   drafts: {},
   shownId: null,
+  lastKeptMs: null,
   setAsideCount: 0,
 }));
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -15,7 +15,7 @@ import {
 } from '@/components/ui';
 import { describeDeclination, describeTrueAzimuth } from '@/domain/bearing/describe';
 import type { Entry } from '@/domain/draft/draft.types';
-import { aimOf, azimuthFieldOf, readingOf } from '@/domain/draft/entry';
+import { aimOf, azimuthFieldOf, readingOf, withReadingShown } from '@/domain/draft/entry';
 import { courseBetween, formatRoughMetres, type LatLon } from '@/domain/geo';
 import { formatTime } from '@/domain/observation/time';
 import { useCompassCondition } from '@/hooks/useSensors';
@@ -29,12 +29,12 @@ import { LiveDial } from '../compass/LiveDial';
 import type { StepProps } from '../draft/draft.types';
 import { AzimuthErrorChooser } from './AzimuthErrorChooser';
 
-type LiveCompassProps = { observer: LatLon | null; onLock(): void };
+type LiveCompassProps = { observer: LatLon | null; onLock(): void; children: ReactNode };
 
-function LiveCompass({ observer, onLock }: LiveCompassProps) {
+function LiveCompass({ observer, onLock, children }: LiveCompassProps) {
   const { hasReading, isSilent } = useCompassCondition(observer);
   const declinationLine = useDeclinationLine(observer);
-  if (!hasReading && isSilent) return <CompassWarnings observer={observer} />;
+  if (!hasReading && isSilent) return <><CompassWarnings observer={observer} />{children}</>;
   return (
     <Stack gap="sm">
       <LiveDial observer={observer} />
@@ -45,6 +45,7 @@ function LiveCompass({ observer, onLock }: LiveCompassProps) {
         onPress={onLock}
         variant="primary"
       />
+      {children}
       <Txt isCentred tone="muted" variant="small">
         {declinationLine}
       </Txt>
@@ -57,7 +58,7 @@ function WalkQuestion({
   entry: { walk, place, reading },
   send,
 }: Pick<StepProps, 'entry' | 'send'>) {
-  if (!walk || walk.isAnswered || !place || !reading) return null;
+  if (!walk?.fix || walk.isAnswered || !place || !reading) return null;
   const away = formatRoughMetres(courseBetween(place, walk.fix).distanceM);
   return (
     <Answer
@@ -80,29 +81,23 @@ type AzimuthInputProps = StepProps & { onLocked(): void };
 /** The one way to enter a direction: live, locked or typed. */
 export function AzimuthInput({ draft, entry, hasTried, send, onLocked }: AzimuthInputProps) {
   const settings = useSettings();
-  const [isAimingAgain, setAimingAgain] = useState(false);
   const { text, north } = azimuthFieldOf(entry, settings);
   const reading = readingOf(entry);
   const aim = aimOf(entry);
   const error = useShownError(text, 'error' in reading ? reading.error : undefined, hasTried);
   const isLocked = 'source' in reading && reading.source === 'compass';
 
-  function lock() {
-    if (!lockCompass(draft.id, chosenPlace(entry))) return;
-    setAimingAgain(false);
-    onLocked();
-  }
-
-  // The reading stays under the empty field until a new Lock replaces it.
-  function aimAgain() {
-    send({ type: 'typeAzimuth', text: '' });
-    setAimingAgain(true);
-  }
+  const lock = () => lockCompass(draft.id, chosenPlace(entry)) && onLocked();
+  const before = azimuthFieldOf(withReadingShown(entry), settings).text;
 
   return (
     <>
-      {!entry.reading || isAimingAgain ? (
-        <LiveCompass observer={chosenPlace(entry)} onLock={lock} />
+      {!entry.reading || entry.typing.azimuth?.isAiming ? (
+        <LiveCompass observer={chosenPlace(entry)} onLock={lock}>
+          {before !== '' && (
+            <Button label={`Keep ${before}°`} onPress={() => send({ type: 'keepAzimuth' })} />
+          )}
+        </LiveCompass>
       ) : (
         <Row wraps>
           {isLocked && <Icon name="lock-closed" tone="green" />}
@@ -115,7 +110,7 @@ export function AzimuthInput({ draft, entry, hasTried, send, onLocked }: Azimuth
           <Button
             icon={isLocked ? 'lock-open-outline' : 'compass-outline'}
             label={isLocked ? 'Unlock' : 'Use compass'}
-            onPress={aimAgain}
+            onPress={() => send({ type: 'unlock' })}
             undoes
           />
         </Row>
@@ -134,10 +129,7 @@ export function AzimuthInput({ draft, entry, hasTried, send, onLocked }: Azimuth
         inputMode="decimal"
         isLarge
         label="Azimuth"
-        onChangeText={(typed) => {
-          setAimingAgain(false);
-          send({ type: 'typeAzimuth', text: typed });
-        }}
+        onChangeText={(typed) => send({ type: 'typeAzimuth', text: typed })}
         unit="°"
         value={text}
       />

@@ -11,7 +11,7 @@ import { PlaceSummary } from '../position/PlaceSummary';
 import { AzimuthInput } from './AzimuthInput';
 import { CrossingResult, WhereToWalk } from './Crossing';
 import { DistanceInput, DistancePresets } from './DistanceInput';
-import { AwayNotice, DeclinationNotice } from './ObserverNotices';
+import { AwayNotice, DeclinationNotice, EarlierAim } from './ObserverNotices';
 import { StepPage } from './StepPage';
 
 export function BearingStep(props: StepProps) {
@@ -34,12 +34,13 @@ export function BearingStep(props: StepProps) {
       number={2}
       title={isSingle ? 'Bearing' : `Bearing ${draft.entries.indexOf(entry) + 1}`}
     >
+      <EarlierAim draft={draft} entry={entry} />
       <AwayNotice entry={entry} send={send} />
       {place && <PlaceNotice place={place} />}
       <DeclinationNotice entry={entry} />
       {!isSingle && !reading && <WhereToWalk {...props} />}
-      {asksForPlace && changePosition}
       <AzimuthInput {...props} onLocked={() => needsDistance && distanceField.current?.focus()} />
+      {asksForPlace && changePosition}
       {!isSingle && <CrossingResult {...props} />}
       <DistanceInput {...props} autoFocus={needsDistance && reading !== null} ref={distanceField} />
       {!isSingle && reading && bearings.length > 0 && (

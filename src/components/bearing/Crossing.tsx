@@ -1,5 +1,5 @@
 import { Answer, Notice } from '@/components/ui';
-import { walkAdvice } from '@/domain/bearing/advice';
+import { disagreement, radiusAdvice, walkAdvice } from '@/domain/bearing/advice';
 import type { Bearing, Fix } from '@/domain/bearing/bearing.types';
 import { describeMiss } from '@/domain/bearing/describe';
 import { isVague } from '@/domain/bearing/locate';
@@ -44,13 +44,16 @@ export function CrossingResult({ entry, outcome: { bearings, located } }: StepPr
 
   const miss = describeMiss(bearing, index, located);
   const metres = Math.round(courseBetween(bearing.place, located.target).distanceM);
-  const doubt = isVague(bearings, located)
-    ? `${NOT_FOUND_YET} ${walkAdvice(lead).text}`
-    : miss?.warning;
+  const isUnsure = isVague(bearings, located) || located.radiusM > metres;
+  const doubt = miss?.warning
+    ? `${miss.text}. ${miss.warning}`
+    : isUnsure
+      ? `${NOT_FOUND_YET} ${radiusAdvice(bearings, located)}`
+      : disagreement(bearings, located);
   return (
     <Notice
       text={doubt ?? `From ${bearings.length} bearings`}
-      title={`Target ${formatMetres(metres)} from here, ${formatRadius(located.radiusM)}`}
+      title={`Target ${formatMetres(metres)} out, ${formatRadius(located.radiusM)}`}
       tone={doubt ? 'amber' : 'green'}
     />
   );

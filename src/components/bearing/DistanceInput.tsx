@@ -101,7 +101,7 @@ export function DistanceInput(props: DistanceInputProps) {
             pitchDeg ? (
               <Chip
                 isOn={typed.angleText === String(pitchDeg)}
-                label={`Tilt at Lock: ${pitchDeg}°`}
+                label={`Use the tilt at Lock: ${pitchDeg}°`}
                 onPress={() => change({ angleText: String(pitchDeg) })}
               />
             ) : null

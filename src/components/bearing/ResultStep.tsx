@@ -62,7 +62,7 @@ function EntryCard({ draft, entry, outcome: { bearings, located }, send }: StepP
 }
 
 export function ResultStep(props: StepProps) {
-  const { draft, outcome, onNext, onSaved } = props;
+  const { draft, outcome, onNext } = props;
   const { bearings, located } = outcome;
   const [lead] = bearings;
   const target = 'target' in located ? located : undefined;
@@ -71,11 +71,11 @@ export function ResultStep(props: StepProps) {
   const add = { label: 'Add a bearing', icon: 'add', onPress: () => addBearing(draft.id) } as const;
   const canAdd = canAddBearing(draft);
 
-  // A record that has its name can be saved from here.
+  // A record that has its name can be saved from here. Save stands clear of a double tap on Next.
   const actions = values ? (
     <>
+      <SaveAction {...props} submit={(save) => save(values)} />
       <Button {...toForm} />
-      <SaveAction draft={draft} onSaved={onSaved} submit={(save) => save(values)} />
     </>
   ) : (
     <Button {...toForm} variant="primary" />

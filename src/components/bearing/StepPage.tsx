@@ -42,7 +42,7 @@ export function StepPage(props: StepPageProps) {
   const palette = usePalette();
   return (
     <Page
-      corner={<RoundButton icon="close" name="Cancel" onPress={page.onLeave} />}
+      corner={<RoundButton icon="close" name="Cancel" onPress={page.onLeave} undoes />}
       footer={
         <>
           {prompt && (

@@ -48,10 +48,12 @@ export function CompassCard() {
 
 /** One line that is always there, so that a warning never moves the buttons under the thumb. */
 export function DialCaption() {
-  const [warning] = compassWarnings(useCompassCondition(null));
+  const condition = useCompassCondition(null);
+  const [warning] = compassWarnings(condition);
+  const action = condition.hasReading ? 'Tap to lock' : 'Tap to type the azimuth';
   return (
     <Txt isCentred tone={warning ? 'amber' : 'muted'} variant="small">
-      {warning ? `Tap to lock · ${warning.brief}` : 'Tap the dial to lock this bearing'}
+      {warning ? `${action} · ${warning.brief}` : 'Tap the dial to lock this bearing'}
     </Txt>
   );
 }

@@ -1,15 +1,14 @@
 import { useState } from 'react';
 
 import { Button, InputField, Txt } from '@/components/ui';
-import { describeDraft } from '@/domain/draft/describeDraft';
+import { describeDiscard, describeDraft } from '@/domain/draft/describeDraft';
 import type { Draft } from '@/domain/draft/draft.types';
 import { distanceOf } from '@/domain/draft/entry';
 import { canAddBearing } from '@/domain/draft/nextDraft';
 import { dispatch } from '@/jobs/dispatch';
 import { discardDraft } from '@/jobs/endDraft';
-import { resume, resumeAt, resumeWithBearing } from '@/jobs/startDraft';
+import { addBearing, resume, resumeAt } from '@/jobs/startDraft';
 
-import { describeDiscard } from '../draft/LeaveSheet';
 import { SubjectChips } from '../draft/SubjectChips';
 
 type OpenActionsProps = { draft: Draft; onOpen(start: () => string): void };
@@ -62,7 +61,7 @@ export function OpenActions({ draft, onOpen }: OpenActionsProps) {
         <Button
           icon="add"
           label="Add a bearing"
-          onPress={() => onOpen(() => resumeWithBearing(id))}
+          onPress={() => onOpen(() => addBearing(id))}
         />
       )}
       <Button

@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { Button, Chip, Panel, Sheet } from '@/components/ui';
 import type { Draft } from '@/domain/draft/draft.types';
-import { resumeWithBearing } from '@/jobs/startDraft';
+import { addBearing } from '@/jobs/startDraft';
 import { selectOpenDrafts, useDraftStore } from '@/store/draftStore';
 
 import { openDraft } from '../shell/navigation';
@@ -20,10 +20,13 @@ type OpenProps = { onShow(sheet: OpenSheet): void };
 
 const useOpenDrafts = () => useDraftStore(useShallow(selectOpenDrafts));
 
+const titleOf = ({ createdAt, type }: Draft) =>
+  createdAt ? 'Unsaved changes' : type === 'quick' ? 'Unfinished quick capture' : 'Open bearing';
+
 function Rows({ drafts, onShow }: OpenProps & { drafts: Draft[] }) {
-  function addBearing(id: string) {
+  function aimAgain(id: string) {
     onShow(null);
-    openDraft(() => resumeWithBearing(id));
+    openDraft(() => addBearing(id));
   }
   return (
     <View>
@@ -31,7 +34,7 @@ function Rows({ drafts, onShow }: OpenProps & { drafts: Draft[] }) {
         <OpenRow
           draft={draft}
           key={draft.id}
-          onAddBearing={addBearing}
+          onAddBearing={aimAgain}
           onPress={(draftId) => onShow({ draftId })}
         />
       ))}
@@ -76,9 +79,8 @@ export function OpenBearingsSheet({ draftId, onShow }: OpenProps & { draftId: st
     openDraft(start);
   }
 
-  const title = draft?.createdAt ? 'Unsaved changes' : draft ? 'Open bearing' : 'Open bearings';
   return (
-    <Sheet onClose={() => onShow(null)} title={title}>
+    <Sheet onClose={() => onShow(null)} title={draft ? titleOf(draft) : 'Open bearings'}>
       {draft ? (
         <OpenActions draft={draft} onOpen={open} />
       ) : (

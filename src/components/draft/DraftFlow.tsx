@@ -4,6 +4,7 @@ import { useEffect, useState, type ComponentType } from 'react';
 
 import { hasWork } from '@/domain/draft/draft';
 import type { Draft, DraftEvent, Step } from '@/domain/draft/draft.types';
+import { isAimed } from '@/domain/draft/entry';
 import { entryOf, obstacleOf, outcomeOf } from '@/domain/draft/steps';
 import { useAction } from '@/hooks/useAction';
 import { dispatch } from '@/jobs/dispatch';
@@ -42,6 +43,7 @@ function Steps({ draft }: { draft: Draft }) {
   const [triedStep, setTriedStep] = useState('');
   const keeping = useAction();
   const stepKey = `${step} ${entryId}`;
+  const [openingStep] = useState(stepKey);
   const hasTried = triedStep === stepKey;
   const outcome = outcomeOf(draft);
 
@@ -63,7 +65,16 @@ function Steps({ draft }: { draft: Draft }) {
   const onKeep = () =>
     void keeping.run(() => keepForLater(id).then(() => close(() => router.dismissTo('/'))));
   const onLeave = () => (hasWork(draft) || mediaWorkOf(id) ? setAsking(true) : discard());
-  const onBack = () => (draft.trail.length > 0 ? send({ type: 'back' }) : onLeave());
+
+  function onBack() {
+    if (draft.trail.length === 0) return onLeave();
+    send({ type: 'back' });
+    // "Add a bearing" opened the draft and nothing was aimed, so Back returns to where that was tapped.
+    if (stepKey !== openingStep || draft.entries.length === 1 || isAimed(entryOf(draft))) return;
+    if (hasWork(draft)) close(leavePage);
+    else discard();
+  }
+
   const showRecord = createdAt && router.canGoBack() ? router.dismissTo : router.replace;
   const onSaved = () => close(() => showRecord({ pathname: '/observation/[id]', params: { id } }));
 
@@ -85,6 +96,7 @@ function Steps({ draft }: { draft: Draft }) {
           draft={draft}
           entry={entryOf(draft)}
           hasTried={hasTried}
+          isLeaving={isAsking}
           keepError={keeping.error}
           key={stepKey}
           obstacle={hasTried ? obstacleOf(draft, true, outcome) : null}

@@ -16,7 +16,7 @@ import { SaveAction } from './SaveAction';
 import { SubjectChips } from './SubjectChips';
 
 export function FormStep(props: StepProps) {
-  const { draft, send, onBack, onLeave, onSaved } = props;
+  const { draft, send, onBack, onLeave } = props;
   const { control, handleSubmit, setValue, subscribe, trigger } = useForm({
     defaultValues: draft.form,
     resolver: zodResolver(observationSchema(draft.observedAt)),
@@ -74,7 +74,7 @@ export function FormStep(props: StepProps) {
 
   return (
     <Page
-      corner={<RoundButton icon="close" name="Cancel" onPress={onLeave} />}
+      corner={<RoundButton icon="close" name="Cancel" onPress={onLeave} undoes />}
       footer={
         <>
           {whenError && (
@@ -87,7 +87,7 @@ export function FormStep(props: StepProps) {
             typed={subject}
           />
           <RecordingBar draftId={draft.id} />
-          <SaveAction draft={draft} onSaved={onSaved} submit={(save) => handleSubmit(save)()} />
+          <SaveAction {...props} submit={(save) => handleSubmit(save)()} />
         </>
       }
       onBack={onBack}

@@ -1,10 +1,6 @@
 import { Answer, Button, Sheet, Txt } from '@/components/ui';
+import { describeDiscard } from '@/domain/draft/describeDraft';
 import type { Draft } from '@/domain/draft/draft.types';
-
-export const describeDiscard = ({ createdAt }: Draft) =>
-  createdAt
-    ? 'If you discard the changes, the observation stays as it was saved.'
-    : 'If you discard it, what you locked, typed or recorded is lost.';
 
 type LeaveSheetProps = {
   draft: Draft;
@@ -20,7 +16,7 @@ export function LeaveSheet({ draft, error, onKeep, onDiscard, onClose }: LeaveSh
       onClose={onClose}
       title={draft.createdAt ? 'Your changes are not saved' : 'Not saved yet'}
     >
-      <Txt>{`Kept for later, it waits on Capture. ${describeDiscard(draft)}`}</Txt>
+      <Txt>{`You can keep it, and finish it later from the Capture tab. ${describeDiscard(draft)}`}</Txt>
       {error && <Answer text={error} title="Not kept" tone="coral" />}
       <Button icon="bookmark-outline" label="Keep for later" onPress={onKeep} variant="primary" />
       <Button label="Discard" onPress={onDiscard} variant="danger" />

@@ -10,21 +10,21 @@ import { useMediaWork } from '@/store/mediaStore';
 import { MediaNotices } from '../media/MediaStatus';
 import type { StepProps } from './draft.types';
 
-type SaveActionProps = Pick<StepProps, 'draft' | 'onSaved'> & {
+type SaveActionProps = Pick<StepProps, 'draft' | 'isLeaving' | 'onSaved'> & {
   /** Calls `save` if the form's values are valid. */
   submit(save: (values: FormValues) => Promise<unknown>): Promise<unknown>;
 };
 
-export function SaveAction({ draft, onSaved, submit }: SaveActionProps) {
+export function SaveAction({ draft, isLeaving, onSaved, submit }: SaveActionProps) {
   const { run, error, isBusy } = useAction();
   const isAdding = useMediaWork(draft.id)?.doing === 'adding';
   const [heldBy, setHeldBy] = useState<MediaNotice | undefined>();
   const isHeld = draft.mediaNotices.some((notice) => notice === heldBy);
   const isShown = useRef(true);
   useEffect(() => {
-    isShown.current = true;
+    isShown.current = !isLeaving;
     return () => void (isShown.current = false);
-  }, []);
+  }, [isLeaving]);
 
   const save = async (values: FormValues) => (await saveDraft(draft.id, values)) && onSaved();
 

@@ -10,6 +10,8 @@ export type StepProps = {
   hasTried: boolean;
   /** What stopped them, for as long as it holds. */
   obstacle: Fault | null;
+  /** The question on leaving is open. */
+  isLeaving: boolean;
   /** Why the draft could not be kept for later. */
   keepError?: string;
   send(event: DraftEvent): void;

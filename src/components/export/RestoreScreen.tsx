@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 
 import { Answer, Button, LabelledValue, Notice, Page, Panel, Row, Txt } from '@/components/ui';
@@ -36,7 +37,7 @@ function Preview({ tally }: { tally: RestoreTally }) {
           changed later stays.
         </Txt>
       ) : (
-        <Notice title="There is nothing to restore" tone="blue" />
+        <Notice text={tally.present > 0 ? 'This phone already has these observations.' : undefined} title="There is nothing to restore" tone="blue" />
       )}
     </>
   );
@@ -58,7 +59,8 @@ function Outcome({ stage, tally, error }: Extract<RestoreState, { stage: 'done' 
 export function RestoreScreen() {
   const state = useRestoreStore();
   const { run, error } = useAction();
-  // Leaving the screen cancels.
+  // Going back midway stops the restore but stays, so that the user reads how far it got.
+  usePreventRemove(state.stage === 'restoring', cancelRestore);
   useEffect(() => closeRestore, []);
 
   function action() {

@@ -4,10 +4,11 @@ import { Button, SideBySide } from '@/components/ui';
 import { LIMITS } from '@/config/limits';
 import type { LocatedTarget } from '@/domain/geo';
 import { dispatch } from '@/jobs/dispatch';
-import { resumeAt, resumeWithBearing, startBearingFrom, startEdit } from '@/jobs/startDraft';
+import { addBearing, resumeAt, startBearingFrom, startEdit } from '@/jobs/startDraft';
 
 import { BearingActions, BearingCard } from '../bearing/BearingCard';
 import { openDraft } from '../shell/navigation';
+import { useOpenEdit } from './OpenEditNotice';
 import type { RecordProps } from './WithRecord';
 
 export function MoreBearings({ record }: RecordProps) {
@@ -19,7 +20,7 @@ export function MoreBearings({ record }: RecordProps) {
           <Button
             icon="add"
             label="Add a bearing"
-            onPress={() => openDraft(() => resumeWithBearing(startEdit(record)))}
+            onPress={() => openDraft(() => addBearing(startEdit(record)))}
           />
         )}
         <Button
@@ -35,6 +36,8 @@ export function MoreBearings({ record }: RecordProps) {
 
 export function BearingCards({ record, located }: RecordProps & { located: LocatedTarget }) {
   const count = record.bearings.length;
+  // An open edit may number the bearings differently, so they are changed there.
+  const hasOpenEdit = useOpenEdit(record.id);
 
   /** The user sees the target that is left, and saves it or not. */
   function startWithout(entryId: string) {
@@ -44,7 +47,7 @@ export function BearingCards({ record, located }: RecordProps & { located: Locat
 
   return record.bearings.map((bearing, index) => (
     <BearingCard bearing={bearing} count={count} index={index} key={bearing.id} located={located}>
-      {count > 1 && (
+      {count > 1 && !hasOpenEdit && (
         <BearingActions
           number={index + 1}
           onCorrect={() => openDraft(() => resumeAt(startEdit(record), 'bearing', bearing.id))}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { Badge, Hero, LabelledValue, Page, Panel, RoundButton, Row, Txt } from '@/components/ui';
 import { describePlace } from '@/domain/bearing/describe';
-import { formatRadius } from '@/domain/geo';
+import { formatRoughMetres } from '@/domain/geo';
 import { recordMapShapes } from '@/domain/map/shapes';
 import { locatedOf, positionOf, quickPlaceOf, TYPE_NAMES } from '@/domain/observation/record';
 import { formatStamp, formatStampHere, stampOf } from '@/domain/observation/time';
@@ -16,6 +16,7 @@ import { PlaceNotice } from '../position/GpsNotices';
 import { leavePage, openDraft } from '../shell/navigation';
 import { DetailActions } from './DetailActions';
 import { BearingCards, MoreBearings } from './DetailBearings';
+import { OpenEditNotice } from './OpenEditNotice';
 import type { RecordProps } from './WithRecord';
 
 function QuickReadout({ record }: RecordProps) {
@@ -31,7 +32,7 @@ function QuickReadout({ record }: RecordProps) {
         <Txt
           tone="muted"
           variant="small"
-        >{`Very likely within ${formatRadius(radiusM)}, twice the accuracy.`}</Txt>
+        >{`Very likely within ${formatRoughMetres(radiusM)} of this point.`}</Txt>
       )}
     </>
   );
@@ -60,6 +61,7 @@ export function DetailScreen({ record }: RecordProps) {
         <Txt tone="muted">{formatStampHere(record.observedAt)}</Txt>
         <Badge label={`Count ${record.count}`} tone="green" />
       </Row>
+      <OpenEditNotice recordId={record.id} />
       <Hero
         action={{
           label: 'Find again',

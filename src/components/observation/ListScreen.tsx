@@ -49,7 +49,7 @@ function FilteredList() {
     <Page
       corner={
         ids ? (
-          <RoundButton icon="close" name="Stop selecting" onPress={selection.stop} />
+          <RoundButton icon="close" name="Stop selecting" onPress={selection.stop} undoes />
         ) : (
           <RoundButton icon="checkmark-done" name="Select" onPress={selection.start} />
         )

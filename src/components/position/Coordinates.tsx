@@ -18,6 +18,7 @@ const INSIDE_AN_AXIS = /([NSEW°]) /g;
 
 type LineProps = { of: string; system: string; text: string };
 
+/** Copying destroys what the user was about to paste, so it counts as undoing. */
 function CopyLine({ of, system, text }: LineProps) {
   const [outcome, setOutcome] = useState<string | null>(null);
   useEffect(() => {
@@ -31,7 +32,7 @@ function CopyLine({ of, system, text }: LineProps) {
   }
 
   return (
-    <Touch name={`${of}, ${system}: ${text}. Copy`} onPress={() => void copy()} style={styles.line}>
+    <Touch name={`${of}, ${system}: ${text}. Copy`} onPress={() => void copy()} style={styles.line} undoes>
       <View style={styles.text}>
         <LabelledValue label={system} value={text.replace(INSIDE_AN_AXIS, '$1\u00a0')} />
       </View>

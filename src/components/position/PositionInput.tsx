@@ -8,6 +8,7 @@ import { NO_PLACE } from '@/domain/draft/entry';
 import type { LatLon } from '@/domain/geo';
 import { markerAt } from '@/domain/map/shapes';
 import { formatAge } from '@/domain/observation/time';
+import { useDistanceFrom } from '@/hooks/useDistanceFrom';
 import { useNow } from '@/hooks/useNow';
 import { useLastBearing } from '@/hooks/useRecords';
 import { useGps } from '@/hooks/useSensors';
@@ -34,6 +35,7 @@ export function PositionInput(props: PositionInputProps) {
   const [way, setWay] = useState(entry.place?.source === 'pin' ? 'pin' : null);
   const isLive = entry.placeRule === 'followsGps';
   const place = isLive ? fix && placeFromFix(fix, now) : entry.place;
+  const away = useDistanceFrom(entry.placeRule === 'frozen' ? entry.place : null);
   const centre = place ?? landmarks[0] ?? fix ?? last?.place;
   const choosePlace = (chosen: Place | null, text?: string) =>
     send({ type: 'choosePlace', place: chosen, text });
@@ -49,7 +51,7 @@ export function PositionInput(props: PositionInputProps) {
       <Row wraps>
         <Chip
           icon="locate"
-          isOn={(isLive || (entry.placeRule === 'frozen' && place !== null)) && way !== 'pin'}
+          isOn={(isLive || (entry.placeRule === 'frozen' && place !== null && !away)) && way !== 'pin'}
           label="GPS"
           onPress={() => choose(null, () => send({ type: 'useGps' }))}
         />
@@ -100,7 +102,7 @@ export function PositionInput(props: PositionInputProps) {
       )}
       {place && (
         <PlaceSummary
-          note={isLive && fix ? `Live, ${formatAge(now - fix.atMs)} old` : undefined}
+          note={isLive && fix ? `Live, ${formatAge(now - fix.atMs)} old` : away ? `You are ${away} from this position.` : undefined}
           place={place}
           title={title}
         />

@@ -36,7 +36,7 @@ export function NoObservations() {
     <Placeholder
       action={{ label: 'Capture', onPress: openCapture }}
       icon="telescope-outline"
-      text="Point the phone at a bird and take your first bearing."
+      text="Point the phone at a bird and take your first bearing. Coming from another phone? Restore its export in Settings, on the Capture tab."
       title="No observations yet"
     />
   );

@@ -2,6 +2,7 @@ export { Badge } from './Badge';
 export { Button, RoundButton } from './Button';
 export { Chip, ChipStrip, Choice } from './Chip';
 export { ConfirmSheet } from './ConfirmSheet';
+export { useKeptInView } from './FormScroll';
 export { Icon, type IconName } from './Icon';
 export { InputField } from './InputField';
 export { SideBySide, Row, Stack } from './Layout';

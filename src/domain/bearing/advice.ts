@@ -2,6 +2,7 @@ import {
   clamp,
   courseBetween,
   formatCompassPoint,
+  formatRadius,
   formatRoughMetres,
   locateTarget,
   projectTarget,
@@ -34,12 +35,13 @@ function planWalk(bearing: Bearing) {
   const after = locateTarget([ray, { observer, observerAccuracyM, azimuthDeg, azimuthErrorDeg }]);
   const before = locate([bearing]);
   const toBeatM = 'error' in before ? distanceM : before.radiusM * WORTHWHILE_FRACTION;
-  return { walkM, isWorthIt: 'radiusM' in after && after.radiusM < toBeatM };
+  const isPlaceRough = 2 * accuracyOf(place) > distanceM * toRad(azimuth.errorDeg);
+  return { walkM, isPlaceRough, isWorthIt: 'radiusM' in after && after.radiusM < toBeatM };
 }
 
 /** Where to take a bearing that crosses this one. */
 export function walkAdvice(bearing: Bearing): { text: string; isWorthIt: boolean } {
-  const { walkM, isWorthIt } = planWalk(bearing);
+  const { walkM, isWorthIt, isPlaceRough } = planWalk(bearing);
   const side = (turnDeg: number) => {
     const deg = trueAzimuth(bearing.azimuth) + turnDeg;
     return `${formatCompassPoint(deg)} (${Math.round(wrap360(deg)) % 360}°)`;
@@ -48,14 +50,29 @@ export function walkAdvice(bearing: Bearing): { text: string; isWorthIt: boolean
     ? 'Walk'
     : `For a target ${formatRoughMetres(EXAMPLE_DISTANCE_M)} away, walk`;
   const way = `${walk} about ${formatRoughMetres(walkM)} ${side(-90)} or ${side(90)} of bearing 1, and aim at the same spot.`;
-  const doubt = `Bearings of ± ${bearing.azimuth.errorDeg}° are too rough to gain much from one walk. Get closer instead, or take several from all around.`;
+  const doubt = isPlaceRough ? `A position of ${formatRadius(accuracyOf(bearing.place))} is too rough to gain much from a walk. Get a better one first.` : `Bearings of ± ${bearing.azimuth.errorDeg}° are too rough to gain much from one walk. Get closer instead, or take several from all around.`;
   return { text: isWorthIt ? way : `${doubt} ${way}`, isWorthIt };
+}
+
+/** Names the bearing that misses by most, if that is more than its ± allows. */
+export function disagreement(bearings: Bearing[], { misses, outliers }: LocatedTarget) {
+  const excesses = bearings.map(({ azimuth, place }, index) => {
+    const miss = misses[index];
+    const counts = miss && !outliers.includes(index) && miss.offM > 2 * accuracyOf(place);
+    return counts ? Math.abs(miss.offDeg) / azimuth.errorDeg : 0;
+  });
+  const worst = Math.max(...excesses);
+  return worst > 1
+    ? `The bearings disagree, which widens the ±. Bearing ${excesses.indexOf(worst) + 1} misses by most: check it, and any distance.`
+    : undefined;
 }
 
 /** What a radius mostly comes from, and what would shrink it. */
 export function radiusAdvice(bearings: Bearing[], located: LocatedTarget): string {
   const [bearing] = bearings;
   const distance = bearing && ownDistance(bearing);
+  const conflict = disagreement(bearings, located);
+  if (conflict) return conflict;
   if (bearing && bearings.length > 1 && isVague(bearings, located)) return walkAdvice(bearing).text;
   if (bearings.length > 1 || !distance)
     return `The ± comes from ${bearings.length - located.outliers.length} bearings. Getting closer would shrink it.`;

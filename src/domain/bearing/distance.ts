@@ -48,6 +48,8 @@ function readMetres(typed: DistanceText): Pick<Distance, 'metres' | 'slope'> | D
   if (typed.source !== 'measured' || !typed.isLineOfSight)
     return { metres: length.value, slope: null };
 
+  if (!typed.angleText.trim())
+    return { field: 'angle', error: 'Type the angle up or down, or choose Horizontal.' };
   const angle = parseAngle(typed.angleText, LIMITS.maxSlopeDeg, { up: 1, down: -1 });
   if ('error' in angle) return { field: 'angle', error: angle.error };
   const metres = roundTo(length.value * Math.cos(toRad(angle.value)), 1);

@@ -46,8 +46,10 @@ export function guidance(fix: Fix, nowMs: number, target: LatLon, look?: Bearing
   }
 
   const doubt = isStale(fix, nowMs) ? 'old' : accuracyM > MAX_ARRIVAL_M ? 'rough' : null;
-  if (doubt)
-    return { figure, azimuthDeg: null, line: `You may be close. The fix is too ${doubt} to tell.` };
+  if (doubt) {
+    const line = `You may be close. The fix is too ${doubt} to tell.`;
+    return { figure: 'Nearby', azimuthDeg: null, line };
+  }
   if (!look) return { figure, azimuthDeg: null, line: 'You are there.' };
   return {
     figure,

@@ -3,7 +3,7 @@ import type { ObservationRecord, ObservationType } from '../observation/observat
 import { stampOf, wallTimeOf } from '../observation/time';
 import type { Draft, Entry, World } from './draft.types';
 import { blankEntry, entryOfBearing } from './entry';
-import { withFrozenPlace } from './nextEntry';
+import { PROVISIONAL_MS, withFrozenPlace } from './nextEntry';
 
 /** A quick capture takes its place at once, and needs the position step only if there is no fix. */
 export function newDraft(type: ObservationType, world: World, makeId: () => string): Draft {
@@ -68,5 +68,9 @@ export const isOpen = (draft: Draft) =>
   (draft.step === 'form' && !draft.createdAt);
 
 /** When the wait for a fresh fix ends; 0 if there is none. */
-export const provisionalUntilMs = ({ entries }: Draft) =>
-  Math.max(0, ...entries.map((entry) => entry.provisionalUntilMs ?? 0));
+export const fixWantedUntilMs = ({ entries }: Draft) =>
+  Math.max(
+    ...entries.map(({ provisionalUntilMs, walk }) =>
+      Math.max(provisionalUntilMs ?? 0, walk && !walk.fix ? walk.atMs + PROVISIONAL_MS : 0),
+    ),
+  );

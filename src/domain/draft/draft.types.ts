@@ -41,11 +41,15 @@ export type Entry = {
     place?: string;
     /** What returns when the coordinates' field is emptied again. */
     placeBefore?: Pick<Entry, 'place' | 'placeRule'>;
-    azimuth?: { text: string; north: North };
+    /** `isAiming` after Unlock, while the dial shows again. */
+    azimuth?: { text: string; north: North; isAiming?: boolean };
     distance?: DistanceText;
   };
-  /** The azimuth was changed at this fix, away from the place: where was it taken? */
-  walk: { fix: Fix; atMs: number; isAnswered: boolean } | null;
+  /**
+   * The azimuth was changed at this fix, away from the place, so the user is asked where it was
+   * taken. `fix` is null while there is no fresh one to tell by.
+   */
+  walk: { fix: Fix | null; atMs: number; isAnswered: boolean } | null;
   /** The reading is that of a saved record. */
   isSaved: boolean;
   isTouched: boolean;
@@ -70,7 +74,7 @@ export type Draft = {
   removedMedia: MediaItem[];
   /** Stored with the draft, since slow media can fail after the user has left it. */
   mediaNotices: MediaNotice[];
-  /** The camera or the gallery is open for this draft. */
+  /** The camera or the gallery is open for this draft, or what they gave is still being copied. */
   awaitsShot: boolean;
   step: Step;
   /** The entry that the step is about. */
@@ -92,6 +96,7 @@ export type ErrorPart = 'place' | 'azimuth' | 'distance';
 
 export type EntryEvent =
   | { type: 'lock'; lock: CompassLock }
+  | { type: 'unlock' | 'keepAzimuth' }
   | { type: 'typeAzimuth'; text: string }
   | { type: 'chooseNorth'; north: North }
   | { type: 'chooseAzimuthError'; deg: number }
@@ -111,7 +116,7 @@ export type DraftEvent =
   /** Opens a step to change something. Back then undoes the change. */
   | { type: 'revise'; step: Step; entryId?: string }
   /** Opens a draft at a step, from which Back leaves the draft. */
-  | { type: 'enterAt'; step?: Step; entryId?: string }
+  | { type: 'enterAt'; step: Step; entryId?: string }
   | { type: 'addBearing'; entryId: string }
   | { type: 'removeBearing'; entryId: string }
   /** The user wants to come back to it, even if nothing is entered yet. */

@@ -58,7 +58,7 @@ const entry: z.ZodType<Entry> = z.object({
   typing: z.object({
     place: z.string().optional(),
     placeBefore: z.object(standpoint).optional(),
-    azimuth: z.object({ text: z.string(), north }).optional(),
+    azimuth: z.object({ text: z.string(), north, isAiming: z.boolean().optional() }).optional(),
     distance: z
       .object({
         source: distanceSource,
@@ -70,7 +70,7 @@ const entry: z.ZodType<Entry> = z.object({
   }),
   walk: z
     .object({
-      fix: z.object({ ...point, atMs: z.number(), sinceWake: z.boolean() }),
+      fix: z.object({ ...point, atMs: z.number(), sinceWake: z.boolean() }).nullable(),
       atMs: z.number(),
       isAnswered: z.boolean(),
     })

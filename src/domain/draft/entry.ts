@@ -102,7 +102,7 @@ export function aimOf(entry: Entry): Bearing | Fault {
   const { takenAt, deg, declination, ...rest } = placedReading(entry, reading);
   if (!entry.place || !declination) return NO_PLACE;
   if (deg === null) return NO_AZIMUTH;
-  if (entry.walk?.isAnswered === false) return UNANSWERED;
+  if (entry.walk?.fix && !entry.walk.isAnswered) return UNANSWERED;
   const azimuth: Azimuth = { ...rest, deg, declination };
   return { id: entry.id, takenAt, place: entry.place, azimuth, distance: null };
 }
@@ -122,6 +122,16 @@ export function declinationChange(entry: Entry) {
   const to = aim.azimuth.declination;
   return to === from ? null : { from, to };
 }
+
+/** An azimuth field that was only emptied shows its reading again. */
+export function withReadingShown(entry: Entry): Entry {
+  const isHidden = entry.typing.azimuth?.text.trim() === '' && entry.reading?.deg !== null;
+  return isHidden ? { ...entry, typing: { ...entry.typing, azimuth: undefined } } : entry;
+}
+
+/** Something was locked or typed as its azimuth. */
+export const isAimed = ({ reading, typing }: Entry) =>
+  reading !== null && (reading.deg !== null || Boolean(typing.azimuth?.text.trim()));
 
 /** Turns the typed text into values, once all of it can be read. */
 export function withoutTyping(entry: Entry): Entry {

@@ -2,9 +2,9 @@ import { LIMITS } from '@/config/limits';
 
 import { isSameWallTime, wallTimeOf } from '../observation/time';
 import type { Draft, DraftEvent, Entry, World } from './draft.types';
-import { blankEntry } from './entry';
+import { blankEntry, withReadingShown } from './entry';
 import { nextEntry, withFreshFix, withFrozenPlace } from './nextEntry';
-import { arrive, entryOf, goBack, goOn, obstacleOf, outcomeOf, revise } from './steps';
+import { arrive, entryOf, goBack, goOn, obstacleOf, outcomeOf, revise, withoutUndo } from './steps';
 
 const changeEntry = (draft: Draft, id: string, change: (entry: Entry) => Entry): Draft => ({
   ...draft,
@@ -33,7 +33,7 @@ export const canAddBearing = ({ type, entries }: Draft) =>
 function addBearing(draft: Draft, entryId: string): Draft {
   if (!canAddBearing(draft)) return draft;
   const entries = [...draft.entries, blankEntry(entryId)];
-  return goOn({ ...draft, entries }, 'bearing', entryId);
+  return goOn({ ...withoutUndo(draft), entries }, 'bearing', entryId);
 }
 
 function removeBearing(draft: Draft, entryId: string): Draft {
@@ -68,19 +68,19 @@ function apply(draft: Draft, event: DraftEvent, world: World): Draft {
       return { ...draft, entries: renew(draft.entries), trail };
     }
     case 'next':
-      return next(draft, world);
+      return next(apply(draft, { type: 'freshFix' }, world), world);
     case 'back':
       return goBack(draft);
     case 'revise':
       return revise(draft, event.step, event.entryId);
     case 'enterAt':
-      return arrive(draft, event.step ?? draft.step, event.entryId ?? draft.entryId, []);
+      return arrive(draft, event.step, event.entryId ?? draft.entryId, []);
     case 'addBearing':
       return addBearing(draft, event.entryId);
     case 'removeBearing':
       return removeBearing(draft, event.entryId);
     case 'keep':
-      return { ...draft, isTouched: true };
+      return { ...draft, entries: draft.entries.map(withReadingShown), isTouched: true };
     case 'fillForm':
       return { ...draft, form: { ...draft.form, ...event.change }, isTouched: true };
     case 'addMedia':
@@ -92,11 +92,14 @@ function apply(draft: Draft, event: DraftEvent, world: World): Draft {
       return { ...draft, mediaNotices: event.notices };
     case 'awaitShot':
       return { ...draft, awaitsShot: event.isAwaited };
-    default:
-      return changeEntry(draft, event.entryId ?? draft.entryId, (entry) => {
+    default: {
+      // A lock cannot be taken again, so going back must not drop it.
+      const base = event.type === 'lock' ? withoutUndo(draft) : draft;
+      return changeEntry(base, event.entryId ?? draft.entryId, (entry) => {
         const changed = nextEntry(entry, event, world);
         return changed === entry ? entry : { ...changed, isTouched: true };
       });
+    }
   }
 }
 

@@ -9,7 +9,7 @@ import { areApart, isStale, placeFromFix } from '../bearing/place';
 import { clamp, distanceAlong, roundAzimuth } from '../geo';
 import { stampOf } from '../observation/time';
 import type { Entry, EntryEvent, Reading, World } from './draft.types';
-import { aimOf, azimuthFieldOf, distanceFieldOf, readingOf, withoutTyping } from './entry';
+import { aimOf, azimuthFieldOf, distanceFieldOf, readingOf, withoutTyping, withReadingShown } from './entry';
 
 type EventOf<Type> = Extract<EntryEvent, { type: Type }>;
 
@@ -27,16 +27,31 @@ export function withFrozenPlace(entry: Entry, { fix, nowMs }: World): Entry {
   };
 }
 
+/** An azimuth changed far from its place may be a correction or a new aim, so the user is asked. */
+function walkOf(entry: Entry, atMs: number, { fix, nowMs }: World): Entry['walk'] {
+  const { place, walk } = entry;
+  if (entry.isSaved || entry.placeRule !== 'frozen' || !place) return null;
+  if (!fix || isStale(fix, nowMs))
+    return walk?.fix && !walk.isAnswered ? walk : { fix: null, atMs, isAnswered: false };
+  if (!areApart(place, fix)) return null;
+  return walk?.fix && !areApart(walk.fix, fix) ? walk : { fix, atMs, isAnswered: false };
+}
+
+/** Settles what had to wait for the GPS: a provisional place, and whether the user had walked on. */
 export function withFreshFix(entry: Entry, world: World): Entry {
   const leftMs = (entry.provisionalUntilMs ?? -Infinity) - world.nowMs;
   const isDue = leftMs >= 0 && leftMs <= PROVISIONAL_MS && world.fix?.sinceWake;
-  return isDue ? { ...withFrozenPlace(entry, world), hasMoved: true } : entry;
+  const placed = isDue ? { ...withFrozenPlace(entry, world), hasMoved: true } : entry;
+  const { walk } = placed;
+  return walk && !walk.fix ? { ...placed, walk: walkOf(placed, walk.atMs, world) } : placed;
 }
 
 /** The direction, the time and the place of one moment. With no `lock`, the direction is being typed. */
 function withNewReading(entry: Entry, lock: CompassLock | null, world: World): Entry {
   const { nowMs, settings } = world;
   const placed = withFrozenPlace(entry, world);
+  // A distance belongs to the place that it was judged from.
+  const hasWalked = entry.place && placed.place && areApart(entry.place, placed.place);
   const ownErrorDeg = lock ? ASSUMED.compassErrorDeg[lock.isDisturbed ? 'low' : lock.accuracy] : 0;
   const reading: Reading = {
     takenAt: stampOf(nowMs),
@@ -51,34 +66,38 @@ function withNewReading(entry: Entry, lock: CompassLock | null, world: World): E
     ...placed,
     reading,
     lock: lock && { errorDeg: ownErrorDeg, pitchDeg: lock.pitchDeg },
-    typing: { ...entry.typing, azimuth: lock ? undefined : entry.typing.azimuth },
+    distance: hasWalked ? null : entry.distance,
+    typing: {
+      ...entry.typing,
+      azimuth: lock ? undefined : entry.typing.azimuth,
+      distance: hasWalked ? undefined : entry.typing.distance,
+    },
     hasMoved: false,
     walk: null,
     isSaved: false,
   };
 }
 
-/** An azimuth changed far from its place may be a correction or a new aim, so the user is asked. */
-function walkOf(entry: Entry, { fix, nowMs }: World): Entry['walk'] {
-  const { place, walk } = entry;
-  if (entry.isSaved || entry.placeRule !== 'frozen' || !place) return null;
-  if (!fix || isStale(fix, nowMs)) return walk;
-  if (!areApart(place, fix)) return null;
-  return walk && !areApart(walk.fix, fix) ? walk : { fix, atMs: nowMs, isAnswered: false };
-}
-
 function typeAzimuth(entry: Entry, text: string, world: World): Entry {
-  const azimuth = { ...azimuthFieldOf(entry, world.settings), text };
+  const azimuth = { north: azimuthFieldOf(entry, world.settings).north, text };
   const typed = { ...entry, typing: { ...entry.typing, azimuth } };
   if (!text.trim()) return entry.reading ? typed : entry;
   return entry.reading
-    ? { ...typed, walk: walkOf(entry, world) }
+    ? { ...typed, walk: walkOf(entry, world.nowMs, world) }
     : withNewReading(typed, null, world);
+}
+
+/** The reading stays under the empty field until a new Lock replaces it. */
+function unlock(entry: Entry, { settings }: World): Entry {
+  const corrected = readingOf(entry);
+  const azimuth = { text: '', north: settings.typedNorth, isAiming: true };
+  const reading = 'error' in corrected ? entry.reading : corrected;
+  return { ...entry, reading, typing: { ...entry.typing, azimuth } };
 }
 
 function answerWalk(entry: Entry, taken: 'here' | 'there', { settings }: World): Entry {
   const { walk } = entry;
-  if (!walk) return entry;
+  if (!walk?.fix) return entry;
   if (taken === 'there') return { ...entry, walk: { ...walk, isAnswered: true } };
   const typing = { ...entry.typing, azimuth: azimuthFieldOf(entry, settings) };
   return withNewReading({ ...entry, typing }, null, { fix: walk.fix, nowMs: walk.atMs, settings });
@@ -151,6 +170,10 @@ export function nextEntry(entry: Entry, event: EntryEvent, world: World): Entry 
   switch (event.type) {
     case 'lock':
       return withNewReading(entry, event.lock, world);
+    case 'unlock':
+      return unlock(entry, world);
+    case 'keepAzimuth':
+      return withReadingShown(entry);
     case 'typeAzimuth':
       return typeAzimuth(entry, event.text, world);
     case 'chooseNorth': {

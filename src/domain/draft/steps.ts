@@ -2,7 +2,7 @@ import type { Bearing } from '../bearing/bearing.types';
 import { locate } from '../bearing/locate';
 import type { LocatedTarget } from '../geo';
 import type { Draft, Entry, Fault, Step, Visit } from './draft.types';
-import { bearingOf, blankEntry, NO_PLACE, withoutTyping } from './entry';
+import { bearingOf, blankEntry, isAimed, NO_PLACE, withoutTyping, withReadingShown } from './entry';
 
 const NO_DISTANCE: Fault = {
   field: 'distance',
@@ -38,8 +38,9 @@ const isAboutAll = (step: Step) => step === 'result' || step === 'form';
 
 /** A bearing that was begun but never aimed goes when the user turns to something else. */
 export function arrive(draft: Draft, step: Step, entryId: string, trail: Visit[]): Draft {
-  const stays = (entry: Entry) => entry.reading || (entry.id === entryId && !isAboutAll(step));
-  const entries = draft.entries.some(stays) ? draft.entries.filter(stays) : draft.entries;
+  const stays = (entry: Entry) => isAimed(entry) || (entry.id === entryId && !isAboutAll(step));
+  const all = draft.entries.map(withReadingShown);
+  const entries = all.some(stays) ? all.filter(stays) : all;
   const exists = (id: string) => entries.some((entry) => entry.id === id);
   return {
     ...draft,
@@ -66,6 +67,12 @@ export function goOn(draft: Draft, step: Step, entryId = draft.entryId): Draft {
 
 export const revise = (draft: Draft, step: Step, entryId = draft.entryId) =>
   arrive(draft, step, entryId, [...draft.trail, visitOf(draft, draft.entries)]);
+
+/** Makes the changes under way final, so that Back no longer undoes them. */
+export const withoutUndo = (draft: Draft): Draft => ({
+  ...draft,
+  trail: draft.trail.map((visit) => ({ ...visit, undo: null })),
+});
 
 export function goBack(draft: Draft): Draft {
   const visit = draft.trail.at(-1);

@@ -93,8 +93,7 @@ export function draftOfVersion1(old: Version1Draft, settings: DeclinationSetting
     entries: entries.map((entry) => ({ ...entry, isSaved: createdAt !== null })),
     removedMedia: [],
     mediaNotices: [],
-    // The update may have come while the camera was open.
-    awaitsShot: old.step === 'form',
+    awaitsShot: false,
     ...visitOf(old.step),
     trail: old.trail.map((step) => ({ ...visitOf(step), undo: null })),
     isTouched: old.hasWork,

@@ -43,12 +43,12 @@ class Walk {
     if (this.fix.sinceWake) this.fix = { ...this.fix, ...this.here, atMs: this.nowMs };
   }
 
-  takeReading(reading, deviceDeg) {
+  takeReading(reading, deviceDeg, atMs = this.nowMs) {
     const place = this.chosen ?? this.fix;
     const { declinationMode, manualDeclinationDeg } = this.settings;
-    const automaticDeg = deviceDeg ?? modelDeclination(place, new Date(this.nowMs)).deg;
+    const automaticDeg = deviceDeg ?? modelDeclination(place, new Date(atMs)).deg;
     this.taken = {
-      atMs: this.nowMs,
+      atMs,
       place,
       declinationDeg: declinationMode === 'manual' ? manualDeclinationDeg : automaticDeg,
       errorDeg: Math.max(reading.ownErrorDeg ?? 0, this.settings.azimuthErrorDeg),
@@ -58,36 +58,62 @@ class Walk {
   }
 
   lock({ deg, accuracy }) {
+    const placeBefore = this.taken?.place;
     this.takeReading({ north: 'true', ownErrorDeg: COMPASS_ERROR_DEG[accuracy] }, 3.4);
     const { declinationDeg } = this.taken;
     this.taken.deg = deg + declinationDeg;
     const source = this.settings.declinationMode === 'manual' ? 'manual' : 'device';
     const declination = { deg: declinationDeg, source };
     this.send({ type: 'lock', lock: { magneticDeg: deg, accuracy, declination, pitchDeg: 0 } });
+    this.judgeDistance(placeBefore);
   }
 
   type({ deg, answer }) {
-    const { taken, fix } = this;
+    const { taken } = this;
     // Key by key, as a phone sends it.
     for (const [index] of [...String(deg)].entries())
       this.send({ type: 'typeAzimuth', text: String(deg).slice(0, index + 1) });
     if (!taken) return this.takeReading({ deg, north: this.settings.typedNorth });
 
-    taken.deg = deg;
-    const isFresh = fix.sinceWake || this.nowMs - fix.atMs <= 10_000;
-    if (taken.isSaved || this.chosen || !isFresh) return;
+    Object.assign(taken, { deg, changedAtMs: this.nowMs });
+    this.askWhere(answer);
+  }
+
+  /** With no fresh fix, the question waits for one. */
+  askWhere(answer) {
+    const { taken, fix } = this;
+    if (!taken?.changedAtMs || taken.isSaved || this.chosen) return;
+    if (!fix.sinceWake && this.nowMs - fix.atMs > 10_000) return void (taken.answeredAt = null);
+    const { changedAtMs } = taken;
+    taken.changedAtMs = null;
     if (!isFar(taken.place, fix)) taken.answeredAt = null;
     else if (!taken.answeredAt || isFar(taken.answeredAt, fix)) {
       expect(this.result().error).toMatch(/where this azimuth was taken/);
       this.send({ type: 'answerWalk', taken: answer });
-      if (answer === 'here') this.takeReading({ deg, north: taken.north });
-      else taken.answeredAt = fix;
+      if (answer === 'there') return void (taken.answeredAt = fix);
+      this.takeReading({ deg: taken.deg, north: taken.north }, undefined, changedAtMs);
+      this.judgeDistance(taken.place);
     }
   }
 
-  clear() {
+  /** A distance from another place must be gone. The user then gives it again. */
+  judgeDistance(placeBefore) {
+    if (!placeBefore || !isFar(placeBefore, this.taken.place)) return;
+    expect(this.result().error).toMatch(/distance/);
+    this.send({ type: 'typeDistance', change: { text: '500' } });
+  }
+
+  /** Empties the field and types again, with a wait in between. */
+  clear(act) {
     this.send({ type: 'typeAzimuth', text: '' });
-    if (this.taken) this.taken.deg = null;
+    expect(this.result().error).toBeDefined();
+    this.wait(act);
+    this.type(act);
+  }
+
+  unlockAndKeep() {
+    this.send({ type: 'unlock' });
+    this.send({ type: 'keepAzimuth' });
   }
 
   chooseNorth({ north }) {
@@ -116,8 +142,9 @@ class Walk {
     this.settings = { ...this.settings, ...setting };
   }
 
-  next() {
+  next({ answer }) {
     this.send({ type: 'next' });
+    this.askWhere(answer);
   }
 
   back() {
@@ -138,13 +165,14 @@ class Walk {
     this.fix = { ...this.fix, sinceWake: false };
   }
 
-  wakeGps() {
+  wakeGps({ answer }) {
     this.fix = { ...this.fix, sinceWake: true };
     this.track();
     this.send({ type: 'freshFix' });
     const { taken } = this;
     if (taken?.isProvisional && this.nowMs - taken.atMs <= 15_000)
       Object.assign(taken, { place: this.fix, isProvisional: false });
+    this.askWhere(answer);
   }
 
   saveAndEdit() {
@@ -161,7 +189,7 @@ class Walk {
   check() {
     const { taken } = this;
     const record = this.result();
-    if (!taken || taken.deg === null) return expect(record.error).toBeDefined();
+    if (!taken) return expect(record.error).toBeDefined();
     const saved = flatten(record.bearings[0]);
     expect(saved).toMatchObject({
       observerLat: taken.place.lat,
@@ -180,7 +208,7 @@ class Walk {
 const anyAct = fc.record({
   name: fc.constantFrom(
     ...'lock type type clear chooseNorth correctPlace walk walk wait changeSetting'.split(' '),
-    ...'next back look restart wakeGps saveAndEdit'.split(' '),
+    ...'next back look unlockAndKeep restart wakeGps saveAndEdit'.split(' '),
   ),
   deg: fc.integer({ min: 30, max: 330 }),
   accuracy: fc.constantFrom('high', 'medium'),

@@ -117,6 +117,14 @@ describe('open bearings', () => {
     expect(count('drafts')).toBe(0);
   });
 
+  test('backing out of an added bearing leaves the open one as it was, and Discard names what goes', async () => {
+    const user = await launchApp();
+    await aimAtOwl(user, BERN);
+    await user.tap('Lock bearing', 'Keep for later', 'Add a bearing to Unnamed', 'Back');
+    await user.tap(/^Unnamed, .* 30.0° true$/, 'Discard');
+    user.sees('Discard deletes this observation, with its 1 bearing.');
+  });
+
   test('an interrupted quick capture is not lost by a look at it', async () => {
     await (await launchApp()).startQuick();
     const user = await launchApp();
@@ -173,6 +181,28 @@ describe('several bearings', () => {
       { ordinal: 1, distanceSource: null },
     ]);
     expect(missM(record())).toBeLessThan(2);
+  });
+
+  test('a new lock in an edit survives Back, and the record shows that changes wait', async () => {
+    const saved = aRecord({}, { ...towardsOwl(BERN), more: [towardsOwl(around(120))] });
+    const user = await openRecord(saved);
+    await user.tap('Edit', 'Change bearings', 'Add a bearing');
+    await aimAtOwl(user, around(40));
+    await user.tap('Lock', 'Next', 'Back');
+    user.sees(/^Target: from 3 bearings/);
+    await user.tap('Back', 'Keep for later');
+    user.sees(/New bearing 220.0° true; the saved record stays/);
+    await user.tap('Observations', /^Kestrel, Bearing/);
+    user.sees('You left changes unsaved');
+    expect(user.count('Correct bearing 2')).toBe(0);
+    await user.tap('Discard them');
+    expect([user.count('Correct bearing 2'), count('drafts')]).toEqual([1, 0]);
+  });
+
+  test('one that disagrees is named as the cause of a wide ±', async () => {
+    const more = [{ at: projectTarget(BERN, 72, 316), azimuth: '20' }];
+    const user = await openRecord(aRecord({}, { azimuth: '0', distance: '400', more }));
+    user.sees(/^The bearings disagree, which widens the ±. Bearing \d misses by most/);
   });
 
   test('one that does not cross is kept with the cause, until another finds the place', async () => {
@@ -248,7 +278,7 @@ describe('the ±', () => {
     await user.does(() => phone.sensors.gravity({ x: 0, y: 0.47 * up, z: 0.883 * up }));
     await user.tap('Lock bearing', 'Method: Estimate', 'Measured', 'Line of sight');
     await user.fill({ Distance: '620' });
-    await user.tap('Tilt at Lock: 28°', 'Next', 'Adjust uncertainty');
+    await user.tap('Use the tilt at Lock: 28°', 'Next', 'Adjust uncertainty');
     await user.fill({ 'Observer accuracy': '0,3' });
     await user.tap('Apply');
     user.sees('GPS · ± 0.3 m', '547.4 m', 'Degrees and minutes');

@@ -35,6 +35,15 @@ describe('a double tap', () => {
     expect(writes()).toHaveLength(1);
   });
 
+  test('neither closes an edit that it opened nor overwrites the clipboard', async () => {
+    const user = await atTheForm();
+    phone.clipboard = 'Nest at 46.9, 7.4';
+    await user.doubleTap('Save', /^Position, WGS84/);
+    await user.doubleTap('Edit', 'Cancel');
+    user.sees('Edit observation');
+    expect(phone.clipboard).toBe('Nest at 46.9, 7.4');
+  });
+
   test('on Delete neither answers nor closes its question', async () => {
     const user = await atTheForm();
     await user.tap('Save');

@@ -45,6 +45,28 @@ describe('the place', () => {
     expect(bearings()[1]).toMatchObject({ observerLat: 46.945752, azimuthDeg: 358 });
   });
 
+  test('is asked for too if the GPS wakes only after the azimuth was changed', async () => {
+    const user = await inTheField();
+    await user.tap('Lock bearing', '300 m');
+    await user.leaveAndReturn(600_000);
+    await user.fill({ Azimuth: '5' });
+    await user.standAt(46.95, 7.4474);
+    await user.tap('Taken here');
+    expect(user.field('Distance').props.value).toBe('');
+    await user.tap('100 m');
+    await finish(user);
+    expect(bearings()).toMatchObject([{ observerLat: 46.95, azimuthDeg: 5, distanceM: 100 }]);
+  });
+
+  test('of a bearing finished elsewhere is named, and GPS no longer looks chosen', async () => {
+    const user = await inTheField();
+    await user.tap('Lock bearing');
+    await user.standAt(46.9498, 7.4474);
+    user.sees('Taken at 09:30, 200 m from you. The distance counts from there.');
+    await user.tap('Change position');
+    user.sees('You are 200 m from this position.');
+  });
+
   test('of a lock corrected after a walk is asked for once: there', async () => {
     const user = await inTheField();
     await user.tap('Lock bearing', '200 m');
@@ -233,6 +255,25 @@ describe('north and declination', () => {
     user.sees(/^Where you are, the declination is about \+3.4/);
     await user.fill({ 'Manual declination': '3' });
     user.misses(/^Where you are/);
+  });
+});
+
+describe('Unlock', () => {
+  test.each([[['Keep 43.4°']], [['Back', 'Next']], [['Keep for later', /^Unnamed, /, 'Resume']]])(
+    'is taken back by %p',
+    async (taps) => {
+      const user = await inTheField();
+      await user.tap('Lock bearing', '200 m', 'Unlock', ...taps);
+      await finish(user);
+      expect(bearings()).toMatchObject([{ azimuthDeg: 43.4, azimuthSource: 'compass' }]);
+    },
+  );
+
+  test('is followed by the north last chosen', async () => {
+    const user = await inTheField();
+    await user.tap('Bearing capture', 'Next', 'Magnetic', 'Lock', 'Unlock');
+    await user.fill({ Azimuth: '26.6' });
+    user.sees(/^That is 30.0° true/);
   });
 });
 

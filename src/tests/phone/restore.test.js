@@ -384,6 +384,23 @@ describe('on screen', () => {
     user.sees('Dipper', 'Wren');
   });
 
+  test('Back stops a restore and says how far it got, and "All data was deleted" is gone', async () => {
+    const { zip } = await moved(['A', 'B', 'C'].map((name) => withPhotos(name, Array(16).fill(9))));
+    const user = await launchApp();
+    await user.tap('Settings', 'Delete all data', 'Continue', 'Delete everything');
+    user.sees('All data was deleted');
+    await user.does(() => require('expo-router').router.navigate('/restore'));
+    await user.does(() => preview(zip));
+    phone.zipFileMs = 1000;
+    await user.tap('Restore');
+    await user.wait(20_000);
+    await user.tap('Back');
+    await user.wait(1000);
+    user.sees('The restore was stopped', /^1 observation restored/);
+    await user.tap('Back');
+    user.misses('All data was deleted');
+  });
+
   test('Cancel keeps what has arrived, and a capture is saved while a restore runs', async () => {
     const { zip } = await moved(['A', 'B', 'C'].map((name) => withPhotos(name, Array(16).fill(9))));
     const user = await launchApp();

@@ -50,6 +50,24 @@ describe('a pick that is still on its way', () => {
     expect(saved()).toEqual({ Dipper: 'photo' });
   });
 
+  test('does not let a waiting Save through behind the question on leaving', async () => {
+    const user = await atTheForm();
+    await pickSlowly(user, photo());
+    await user.tap('Save', 'Cancel');
+    await user.wait(8000);
+    user.sees('Not saved yet');
+    expect(saved()).toEqual({});
+  });
+
+  test('is reported if the app ends before all of it is in', async () => {
+    const user = await atTheForm();
+    await pickSlowly(user, photo(), photo(), photo());
+    await user.wait(6500);
+    const again = await launchApp();
+    await again.tap(/^Dipper, /, 'Resume');
+    again.sees(/^The app was closed while media was being added/);
+  });
+
   test('holds up the Save on the Result step as well', async () => {
     const user = await launchApp();
     await user.toBearingStep();
