@@ -12,4 +12,3 @@ export function useDistanceFrom(place: Place | null): string | null {
   const isAway = place && fix && !isStale(fix, now) && areApart(place, fix);
   return isAway ? formatRoughMetres(courseBetween(place, fix).distanceM) : null;
 }
-

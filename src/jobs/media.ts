@@ -50,11 +50,13 @@ export const addFromCamera = (draftId: string, kind: 'photo' | 'video') =>
   });
 
 export const addFromGallery = (draftId: string) =>
-  addMedia(draftId, ADDING, (work) => whileAwaiting(work, async () => {
-    const picked = await openGallery(LIMITS.mediaItems - itemCount(draftId));
-    const shortage = obstacleToAdding(0, await mediaFiles.freeBytes());
-    await attach(work, picked, (item) => shortage ?? lengthFault(item));
-  }));
+  addMedia(draftId, ADDING, (work) =>
+    whileAwaiting(work, async () => {
+      const picked = await openGallery(LIMITS.mediaItems - itemCount(draftId));
+      const shortage = obstacleToAdding(0, await mediaFiles.freeBytes());
+      await attach(work, picked, (item) => shortage ?? lengthFault(item));
+    }),
+  );
 
 /** For launch, and again for resuming a draft, since Android may deliver the shot a moment late. */
 export function recoverShots() {

@@ -34,7 +34,13 @@ type LiveCompassProps = { observer: LatLon | null; onLock(): void; children: Rea
 function LiveCompass({ observer, onLock, children }: LiveCompassProps) {
   const { hasReading, isSilent } = useCompassCondition(observer);
   const declinationLine = useDeclinationLine(observer);
-  if (!hasReading && isSilent) return <><CompassWarnings observer={observer} />{children}</>;
+  if (!hasReading && isSilent)
+    return (
+      <>
+        <CompassWarnings observer={observer} />
+        {children}
+      </>
+    );
   return (
     <Stack gap="sm">
       <LiveDial observer={observer} />

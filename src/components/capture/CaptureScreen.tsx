@@ -2,7 +2,16 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, Hero, Page, RoundButton, Row, Stack, TouchOver, useKeptInView } from '@/components/ui';
+import {
+  Button,
+  Hero,
+  Page,
+  RoundButton,
+  Row,
+  Stack,
+  TouchOver,
+  useKeptInView,
+} from '@/components/ui';
 import { startDraft, startLockedBearing } from '@/jobs/startDraft';
 import { useDraftStore } from '@/store/draftStore';
 

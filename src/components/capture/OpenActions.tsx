@@ -58,11 +58,7 @@ export function OpenActions({ draft, onOpen }: OpenActionsProps) {
         />
       )}
       {canAddBearing(draft) && (
-        <Button
-          icon="add"
-          label="Add a bearing"
-          onPress={() => onOpen(() => addBearing(id))}
-        />
+        <Button icon="add" label="Add a bearing" onPress={() => onOpen(() => addBearing(id))} />
       )}
       <Button
         icon="trash-outline"

@@ -109,7 +109,8 @@ export function ExportScreen() {
         />
       )}
       <Txt tone="muted">
-        The ZIP holds the records as JSON, CSV and GPX, and their media. For a map app, use Share GPX. Both show exact positions, so share nest sites with care.
+        The ZIP holds the records as JSON, CSV and GPX, and their media. For a map app, use Share
+        GPX. Both show exact positions, so share nest sites with care.
       </Txt>
       <Button
         disabled={progress !== null}

@@ -37,7 +37,11 @@ function Preview({ tally }: { tally: RestoreTally }) {
           changed later stays.
         </Txt>
       ) : (
-        <Notice text={tally.present > 0 ? 'This phone already has these observations.' : undefined} title="There is nothing to restore" tone="blue" />
+        <Notice
+          text={tally.present > 0 ? 'This phone already has these observations.' : undefined}
+          title="There is nothing to restore"
+          tone="blue"
+        />
       )}
     </>
   );

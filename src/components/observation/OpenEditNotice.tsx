@@ -17,7 +17,11 @@ export function OpenEditNotice({ recordId }: { recordId: string }) {
       >
         <SideBySide>
           <Button label="Resume" onPress={() => openDraft(() => resume(recordId))} />
-          <Button label="Discard them" onPress={() => void discardDraft(recordId)} variant="danger" />
+          <Button
+            label="Discard them"
+            onPress={() => void discardDraft(recordId)}
+            variant="danger"
+          />
         </SideBySide>
       </Notice>
     )

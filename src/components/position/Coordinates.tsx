@@ -32,7 +32,12 @@ function CopyLine({ of, system, text }: LineProps) {
   }
 
   return (
-    <Touch name={`${of}, ${system}: ${text}. Copy`} onPress={() => void copy()} style={styles.line} undoes>
+    <Touch
+      name={`${of}, ${system}: ${text}. Copy`}
+      onPress={() => void copy()}
+      style={styles.line}
+      undoes
+    >
       <View style={styles.text}>
         <LabelledValue label={system} value={text.replace(INSIDE_AN_AXIS, '$1\u00a0')} />
       </View>

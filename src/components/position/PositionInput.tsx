@@ -51,7 +51,9 @@ export function PositionInput(props: PositionInputProps) {
       <Row wraps>
         <Chip
           icon="locate"
-          isOn={(isLive || (entry.placeRule === 'frozen' && place !== null && !away)) && way !== 'pin'}
+          isOn={
+            (isLive || (entry.placeRule === 'frozen' && place !== null && !away)) && way !== 'pin'
+          }
           label="GPS"
           onPress={() => choose(null, () => send({ type: 'useGps' }))}
         />
@@ -102,7 +104,13 @@ export function PositionInput(props: PositionInputProps) {
       )}
       {place && (
         <PlaceSummary
-          note={isLive && fix ? `Live, ${formatAge(now - fix.atMs)} old` : away ? `You are ${away} from this position.` : undefined}
+          note={
+            isLive && fix
+              ? `Live, ${formatAge(now - fix.atMs)} old`
+              : away
+                ? `You are ${away} from this position.`
+                : undefined
+          }
           place={place}
           title={title}
         />

@@ -50,7 +50,9 @@ export function walkAdvice(bearing: Bearing): { text: string; isWorthIt: boolean
     ? 'Walk'
     : `For a target ${formatRoughMetres(EXAMPLE_DISTANCE_M)} away, walk`;
   const way = `${walk} about ${formatRoughMetres(walkM)} ${side(-90)} or ${side(90)} of bearing 1, and aim at the same spot.`;
-  const doubt = isPlaceRough ? `A position of ${formatRadius(accuracyOf(bearing.place))} is too rough to gain much from a walk. Get a better one first.` : `Bearings of ± ${bearing.azimuth.errorDeg}° are too rough to gain much from one walk. Get closer instead, or take several from all around.`;
+  const doubt = isPlaceRough
+    ? `A position of ${formatRadius(accuracyOf(bearing.place))} is too rough to gain much from a walk. Get a better one first.`
+    : `Bearings of ± ${bearing.azimuth.errorDeg}° are too rough to gain much from one walk. Get closer instead, or take several from all around.`;
   return { text: isWorthIt ? way : `${doubt} ${way}`, isWorthIt };
 }
 

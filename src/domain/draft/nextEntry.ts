@@ -9,7 +9,14 @@ import { areApart, isStale, placeFromFix } from '../bearing/place';
 import { clamp, distanceAlong, roundAzimuth } from '../geo';
 import { stampOf } from '../observation/time';
 import type { Entry, EntryEvent, Reading, World } from './draft.types';
-import { aimOf, azimuthFieldOf, distanceFieldOf, readingOf, withoutTyping, withReadingShown } from './entry';
+import {
+  aimOf,
+  azimuthFieldOf,
+  distanceFieldOf,
+  readingOf,
+  withoutTyping,
+  withReadingShown,
+} from './entry';
 
 type EventOf<Type> = Extract<EntryEvent, { type: Type }>;
 
