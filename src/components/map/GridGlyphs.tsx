@@ -4,7 +4,7 @@ import { pixelsIn } from '@/domain/map/camera';
 import type { MapMarker, Pixel, Viewport } from '@/domain/map/map.types';
 import { SVG_FONT, usePalette } from '@/theme';
 
-import { countText, glyphOf } from './inks';
+import { figureOf, glyphOf } from './inks';
 
 /** A square on its corner, or a disc that is stretched to hold its count. */
 function outlineOf(marker: MapMarker, { x, y }: Pixel, size: number) {
@@ -13,14 +13,15 @@ function outlineOf(marker: MapMarker, { x, y }: Pixel, size: number) {
     const reach = radius * Math.SQRT2;
     return `M${x} ${y - reach}l${reach} ${reach}l${-reach} ${reach}l${-reach} ${-reach}z`;
   }
-  const stretch = marker.kind === 'cluster' && countText(marker).length > 2 ? 6 : 0;
+  const stretch = figureOf(marker).length > 2 ? 6 : 0;
   const turn = `a${radius} ${radius} 0 0 1 0`;
   return `M${x - stretch / 2} ${y - radius}h${stretch}${turn} ${size}h${-stretch}${turn} ${-size}z`;
 }
 
 /** From the bottom up. */
-const LAYERS = ['me', 'observer', 'target', 'cluster', 'selected'];
-const layerOf = ({ kind, isSelected }: MapMarker) => (isSelected ? 'selected' : kind);
+const LAYERS = ['me', 'observer', 'numbered', 'target', 'cluster', 'selected'];
+const layerOf = ({ kind, isSelected, numeral }: MapMarker) =>
+  isSelected ? 'selected' : numeral ? 'numbered' : kind;
 
 type GridGlyphsProps = { view: Viewport; markers: MapMarker[] };
 
@@ -41,13 +42,13 @@ export function GridGlyphs({ view, markers }: GridGlyphsProps) {
           strokeLinejoin="round"
           strokeWidth={rimWidth}
         />
-        {layer === 'cluster' && (
+        {figureOf(alike[0]) !== '' && (
           <G fill={rim} fontFamily={SVG_FONT} fontSize={12} fontWeight="700" textAnchor="middle">
             {alike.map((marker) => {
               const { x, y } = pixelOf(marker.at);
               return (
                 <Text key={marker.id} x={x} y={y + 4}>
-                  {countText(marker)}
+                  {figureOf(marker)}
                 </Text>
               );
             })}

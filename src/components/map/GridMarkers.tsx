@@ -42,19 +42,31 @@ const TouchAreas = memo(function TouchAreas({ view, markers, onMarkerPress }: Ma
 
 /** The markers' names and touch areas. The areas can be hundreds, so no frame waits for them. */
 export function GridMarkers(props: MarkersProps) {
-  const { view, markers } = props;
+  const { view, markers, onMarkerPress } = props;
   const lagging = useDeferredValue(props);
   const pixelOf = pixelsIn(view);
   return (
     <>
-      {markers.map(({ id, at, name, label }) => {
+      {markers.map((marker) => {
+        const { id, at, name, label } = marker;
         if (!label) return null;
         const { x, y } = pixelOf(at);
         const spot = {
           left: x + label.dx - label.width / 2,
           top: y + label.dy - LABEL_HEIGHT_PX / 2,
         };
-        return <MarkerLabel key={id} label={label} name={name} style={[styles.placed, spot]} />;
+        return (
+          <Pressable
+            accessible={false}
+            aria-hidden
+            key={id}
+            onPress={() => onMarkerPress?.(marker)}
+            style={[styles.placed, spot]}
+            tabIndex={-1}
+          >
+            <MarkerLabel label={label} name={name} />
+          </Pressable>
+        );
       })}
       <TouchAreas {...lagging} />
     </>

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Page, RoundButton, Row, Stack } from '@/components/ui';
+import { Notice, Page, RoundButton, Row, Stack } from '@/components/ui';
+import { REST_MS } from '@/components/ui/useRest';
 import type { MapMarker, Viewport } from '@/domain/map/map.types';
 import { closerView } from '@/domain/map/recordShapes';
 import { markerAt } from '@/domain/map/shapes';
@@ -44,7 +45,15 @@ function RecordsMap() {
     camera.fitAgain();
   } else if (isSelectedGone) setSelectedId('');
 
+  const selectedAtMs = useRef(0);
+
+  function onGroundPress() {
+    // The callout moves the marker, so the second tap of a double tap lands on the ground.
+    if (Date.now() - selectedAtMs.current > REST_MS) select('');
+  }
+
   function select(id: string) {
+    selectedAtMs.current = Date.now();
     setSelectedId(id);
     camera.stopLocating();
   }
@@ -70,6 +79,7 @@ function RecordsMap() {
     camera.fitAgain();
   }
 
+  const isFilteredEmpty = overview?.count === 0 && Boolean(range.from || range.to);
   const isAllOutOfView = Boolean(overview?.count) && scene?.isEmpty;
   const count = `${countOf(overview?.count ?? 0, 'observation')}${isAllOutOfView ? ', out of view' : ''}`;
   return (
@@ -98,9 +108,21 @@ function RecordsMap() {
           ...(camera.fix ? [markerAt('me', camera.fix, 'Your position')] : []),
           ...(scene?.markers ?? []),
         ]}
-        notice={camera.isLocating && <LocateNotice />}
+        notice={
+          camera.isLocating ? (
+            <LocateNotice />
+          ) : (
+            isFilteredEmpty && (
+              <Notice
+                text="Tap the dates to change them."
+                title="No observations in these dates"
+                tone="blue"
+              />
+            )
+          )
+        }
         onMarkerPress={onMarkerPress}
-        onPick={() => select('')}
+        onPick={onGroundPress}
         onViewChange={setView}
       />
       {selectedId !== '' && (
@@ -115,7 +137,7 @@ function RecordsMap() {
 }
 
 const styles = StyleSheet.create({
-  dates: { maxWidth: '52%' },
+  dates: { maxWidth: 156 },
   // Room for any row before it has loaded, so that the map changes its size only once.
   callout: { minHeight: 98 },
 });

@@ -1,11 +1,11 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Txt } from '@/components/ui';
 import type { MapLabel, MapMarker } from '@/domain/map/map.types';
 import { LABEL_HEIGHT_PX } from '@/domain/map/markerLayout';
 import { corner, usePalette } from '@/theme';
 
-import { countText, glyphOf } from './inks';
+import { figureOf, glyphOf } from './inks';
 
 /** A marker as views, for Google's map to take a picture of. */
 export function MarkerGlyph({ marker }: { marker: MapMarker }) {
@@ -19,22 +19,22 @@ export function MarkerGlyph({ marker }: { marker: MapMarker }) {
   };
   return (
     <View style={[styles.glyph, look, marker.kind === 'target' && styles.diamond]}>
-      {marker.kind === 'cluster' && (
+      {figureOf(marker) !== '' && (
         <Txt allowFontScaling={false} style={[styles.count, { color: rim }]} variant="label">
-          {countText(marker)}
+          {figureOf(marker)}
         </Txt>
       )}
     </View>
   );
 }
 
-type MarkerLabelProps = { name: string; label: MapLabel; style?: StyleProp<ViewStyle> };
+type MarkerLabelProps = { name: string; label: MapLabel };
 
 /** For the eye only: the marker itself has the name for a screen reader. */
-export function MarkerLabel({ name, label: { dx, width }, style }: MarkerLabelProps) {
+export function MarkerLabel({ name, label: { dx, width } }: MarkerLabelProps) {
   const alignItems = dx > 0 ? 'flex-start' : dx < 0 ? 'flex-end' : 'center';
   return (
-    <View aria-hidden style={[styles.label, { alignItems, width }, style]}>
+    <View aria-hidden style={[styles.label, { alignItems, width }]}>
       <Txt
         allowFontScaling={false}
         numberOfLines={1}
@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
   glyph: { alignItems: 'center', borderRadius: corner.round, justifyContent: 'center' },
   diamond: { borderRadius: 3, transform: [{ rotate: '45deg' }] },
   count: { paddingHorizontal: 3 },
-  label: { height: LABEL_HEIGHT_PX, justifyContent: 'center', pointerEvents: 'none' },
+  label: { height: LABEL_HEIGHT_PX, justifyContent: 'center' },
   plate: { borderRadius: 4, maxWidth: '100%', overflow: 'hidden', paddingHorizontal: 4 },
 });

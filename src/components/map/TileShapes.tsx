@@ -7,7 +7,7 @@ import type { MapLabel, Viewport } from '@/domain/map/map.types';
 import { LABEL_HEIGHT_PX } from '@/domain/map/markerLayout';
 import { TOUCH_PX, usePalette } from '@/theme';
 
-import { areaFill, strokeOf } from './inks';
+import { areaFill, figureOf, strokeOf } from './inks';
 import type { RendererProps } from './map.types';
 import { MarkerGlyph, MarkerLabel } from './MarkerGlyph';
 
@@ -87,7 +87,7 @@ export function TileShapes(props: RendererProps) {
       );
     }),
     ...markers.map((marker, index) => {
-      const { id, at, kind, name, isSelected, seqs, touchPx = TOUCH_PX } = marker;
+      const { id, at, kind, name, isSelected, touchPx = TOUCH_PX } = marker;
       // The picture is cut to this box, so it must hold the widest glyph.
       const side = isSelected || kind === 'cluster' ? Math.max(touchPx, 38) : touchPx;
       return (
@@ -96,7 +96,7 @@ export function TileShapes(props: RendererProps) {
           anchor={CENTRE}
           coordinate={toLatLng(at)}
           draggable={id === draggableId}
-          key={`${id} ${kind} ${seqs?.length} ${isSelected}`}
+          key={`${id} ${kind} ${figureOf(marker)} ${isSelected}`}
           onDragEnd={({ nativeEvent }) => onPick?.(toLatLon(nativeEvent.coordinate))}
           onPress={() => onMarkerPress?.(marker)}
           tracksViewChanges={false}

@@ -10,6 +10,8 @@ export type MapMarker = {
   /** Read by screen readers, and shown if there is a label. */
   name: string;
   label?: MapLabel;
+  /** Written on an observer, to tell a record's bearings apart. */
+  numeral?: number;
   /** The rows of the records that a group or an observer stands for. */
   seqs?: number[];
   /** Points that frame a group's records. */

@@ -4,6 +4,7 @@ import { cornersOf, fitted, MAX_ZOOM, pixelsIn, toPoint } from './camera';
 import { groupWithin } from './grouping';
 import type { Framing, MapMarker, MapShapes, Viewport } from './map.types';
 import { GLYPH_PX, layOutMarkers } from './markerLayout';
+import { uncoverObservers } from './uncover';
 
 type Named = { id: string; subject: string };
 /** A record's target, and where each of its bearings was taken. */
@@ -97,8 +98,11 @@ export function recordShapes(
       : targetMarkers(others.map(spotOf), view, GLYPH_PX)),
     ...(selected ? [targetMarker(selected, selected, true)] : []),
   ];
+  const seqOf = new Map(sightings.map(({ record }) => [record.id, record.seq]));
+  const isBehind = ({ seqs = [] }: MapMarker, cover: MapMarker) =>
+    seqs.every((seq) => cover.seqs?.includes(seq) ?? seq === seqOf.get(cover.id));
   return {
-    markers: layOutMarkers(markers, view),
+    markers: layOutMarkers(uncoverObservers(markers, view, isBehind), view),
     lines: sightings.map(({ id, record, observer }) => ({
       id: `line ${id}`,
       kind: 'measure',

@@ -33,9 +33,10 @@ export const observerName = (index: number, count: number) =>
 /** Every observer and ray and, once they give a target, the lines to it and its likely area. */
 export function bearingShapes(bearings: Bearing[], located?: LocatedTarget): Required<MapShapes> {
   const isLeftOut = (index: number) => located?.outliers.includes(index);
-  const observers = bearings.map(({ place }, index) =>
-    markerAt('observer', place, observerName(index, bearings.length)),
-  );
+  const observers = bearings.map(({ place }, index) => ({
+    ...markerAt('observer', place, observerName(index, bearings.length)),
+    numeral: bearings.length > 1 ? index + 1 : undefined,
+  }));
   const rays = bearings.map((bearing, index) =>
     lineOf(bearing, LIMITS.maxDistanceM, isLeftOut(index) ? 'leftOut' : 'ray'),
   );

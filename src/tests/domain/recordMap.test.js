@@ -83,6 +83,17 @@ test('a name covers no marker and no other name, and a touch area no other targe
   });
 });
 
+test.each([
+  ['a group', 2],
+  ['a single target', 1],
+])('an observer is parted from %s of other records that would cover it', (_, count) => {
+  const hide = projectTarget(BERN, 90, 500);
+  const { of } = draw(recordsOf([[hide, 0, 400], ...Array(count).fill([BERN, 90, 500])]));
+  for (const observer of of('observer'))
+    for (const { x, y } of of('target', 'cluster'))
+      expect(Math.hypot(observer.x - x, observer.y - y)).toBeGreaterThanOrEqual(22);
+});
+
 test('the selected target joins no group and lies on top', () => {
   const { markers } = draw(recordsOf(Array(3).fill([BERN, 90, 500])), { selectedSeq: 0 });
   expect(markers.map(({ name }) => name)).toEqual([

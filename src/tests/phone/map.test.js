@@ -138,6 +138,25 @@ test('a row gives the distance, direction and ±, and each bearing has its line'
   expect(user.count(/^Wren, Quick, .* items$/)).toBe(1);
 });
 
+test('a name selects its target, and a tap on the ground right after does not undo that', async () => {
+  const user = await openMap(bearing('Kite', '90'));
+  const {
+    fireGestureHandler,
+    getByGestureTestId,
+  } = require('react-native-gesture-handler/jest-utils');
+  const map = require('expo-router/testing-library').within(user.screen.getByTestId('map'));
+  const tapGround = () =>
+    user.does(() => fireGestureHandler(getByGestureTestId('map-tap'), [{ x: 9, y: 9 }]));
+  await user.does(() =>
+    user.fireEvent.press(map.getByText('Kite', { includeHiddenElements: true })),
+  );
+  await tapGround();
+  expect(user.count(/^Kite, /)).toBe(1);
+  await user.wait(600);
+  await tapGround();
+  expect(user.count(/^Kite, /)).toBe(0);
+});
+
 describe('a large log', () => {
   const SIZE = { width: 328, height: 490 };
   const many = (count, make) => Array.from({ length: count }, (_, index) => make(index));
@@ -195,6 +214,7 @@ describe('filters', () => {
 
     await user.store({ ...wren, observedAt: '2027-01-01T08:00:00+01:00' });
     expect(user.count(/^Wren/)).toBe(0);
+    user.sees('No observations in these dates');
     await user.tap('From 4 Jan 2027', 'All dates');
     expect([user.count('Wren'), user.count(/^Wren, /)]).toEqual([1, 0]);
   });
@@ -261,6 +281,14 @@ describe('Google’s map', () => {
     await user.tap('Apply');
     await user.wait();
     expect([...user.google().drawn]).toEqual([]);
+  });
+
+  test('a record’s observers carry their numbers', async () => {
+    const more = [{ at: projectTarget(BERN, 135, 700), azimuth: '0' }];
+    const user = await openMap(aRecord({ subject: 'Owl' }, { distance: '', more }));
+    await user.tap('Owl', /^Owl, /);
+    await user.wait();
+    require('expo-router/testing-library').within(user.field('Observer 2')).getByText('2');
   });
 
   test('the wedge moves with the target', async () => {
