@@ -1,13 +1,17 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { strFromU8, unzipSync } from 'fflate';
+
 import { flatten } from '@/domain/bearing/flat';
+import { recordJson } from '@/domain/export/exportFiles';
 import { NO_FILTER } from '@/domain/observation/observation.types';
 
 import { launchApp } from '../support/app';
 import { launchJobs } from '../support/jobs';
 import { filesOn } from '../support/phone';
 import { rowsOf } from '../support/process';
+import { restore } from '../support/transfer';
 
 const fixture = (name) => fs.readFileSync(path.join(__dirname, '../fixtures', name));
 const allRecords = async (app) => app.readRecords(await app.readIds(NO_FILTER));
@@ -108,6 +112,40 @@ describe('the database of release 0.1.0', () => {
       }
     },
   );
+});
+
+describe('release 0.2.0', () => {
+  const zip = new Uint8Array(fixture('release-0.2.0.zip'));
+  const exported = JSON.parse(strFromU8(unzipSync(zip)['observations.json']));
+  const asExported = async (app) =>
+    (await allRecords(app)).map((record) => JSON.parse(recordJson(record, new Set())));
+
+  test('its database opens whole, with its open bearings and settings', async () => {
+    install('release-0.2.0.db');
+    const app = await launchJobs();
+    expect(await asExported(app)).toMatchObject(exported);
+    expect(exported.map((record) => record.moreBearings.length).sort()).toEqual([
+      0, 0, 0, 0, 0, 1, 2,
+    ]);
+    expect(
+      app
+        .allDrafts()
+        .map((draft) => [draft.form.subject, draft.media.length])
+        .sort(),
+    ).toEqual([
+      ['', 0],
+      ['Dipper', 1],
+      ['Wallcreeper', 0],
+    ]);
+    expect(require('@/store/settingsStore').useSettings.getState().coordDisplay).toBe('lv95');
+  });
+
+  test('its export restores whole', async () => {
+    const app = await launchJobs();
+    expect((await restore(zip)).tally).toMatchObject({ new: 7, refused: [], missing: [] });
+    expect(await asExported(app)).toMatchObject(exported);
+    expect(filesOn()).toHaveLength(4);
+  });
 });
 
 test.each([
