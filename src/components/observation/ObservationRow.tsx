@@ -18,11 +18,22 @@ export function ObservationRow({ row, isSelected, onPress }: ObservationRowProps
   const tone = row.type === 'bearing' ? 'coral' : 'blue';
   const when = formatStamp(row.observedAt);
   const sightLine = describeSightLine(row);
+  // In the order of the visible text, so that voice control finds the row by what it shows.
+  const name = [
+    row.subject,
+    TYPE_NAMES[row.type],
+    when,
+    `count ${row.count}`,
+    sightLine,
+    countOf(row.mediaCount, 'media item'),
+  ]
+    .filter(Boolean)
+    .join(', ');
   const isSelecting = isSelected !== undefined;
   return (
     <Touch
       aria-checked={isSelected}
-      name={`${row.subject}, ${TYPE_NAMES[row.type]}, ${when}, count ${row.count}, ${countOf(row.mediaCount, 'media item')}${sightLine ? `, ${sightLine}` : ''}`}
+      name={name}
       onPress={() => onPress(row.id)}
       role={isSelecting ? 'checkbox' : 'button'}
       style={[
@@ -44,9 +55,13 @@ export function ObservationRow({ row, isSelected, onPress }: ObservationRowProps
           </Txt>
           <Badge label={TYPE_NAMES[row.type]} tone={tone} />
         </Row>
-        {sightLine && <Txt>{sightLine}</Txt>}
         <Row gap="xs" wraps>
-          <Txt tone="muted" variant="small">{`${when} · Count ${row.count}`}</Txt>
+          <Txt
+            style={sightLine !== null && styles.ownLine}
+            tone="muted"
+            variant="small"
+          >{`${when} · Count ${row.count}`}</Txt>
+          {sightLine && <Txt>{sightLine}</Txt>}
           {row.mediaCount > 0 && <Icon name="attach" size={16} tone="muted" />}
           {row.mediaCount > 0 && (
             <Txt tone="muted" variant="small">
@@ -60,6 +75,7 @@ export function ObservationRow({ row, isSelected, onPress }: ObservationRowProps
 }
 
 const styles = StyleSheet.create({
+  ownLine: { width: '100%' },
   row: {
     alignItems: 'center',
     borderRadius: corner.lg,
