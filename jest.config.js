@@ -5,7 +5,7 @@ process.env.TZ = 'Europe/Zurich';
 
 const shared = {
   // Looking up a global is slow in Jest's sandbox; these are handed to each module instead.
-  sandboxInjectedGlobals: 'Array Error JSON Map Math Number Object Set String Symbol'.split(' '),
+  sandboxInjectedGlobals: 'Array Error JSON Map Math Number Object Set String'.split(' '),
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED})`,
