@@ -57,7 +57,6 @@ async function write(draftId: string, values: FormValues): Promise<boolean> {
     void ignoreFailure(correctWithFreshFix(draft, values, record));
   }
   dropDraft(draftId);
-  await mirrorDrafts();
   return true;
 }
 
