@@ -19,7 +19,8 @@ test('a morning of ten bearings from one hide is one step from the tabs', async 
   await user.tap('Back');
   await user.tab('Map');
   await user.sees('10 observations');
-  await expect(user.map().getByTestId('map-measure')).toHaveCount(10);
+  // The lines share one path, in which each begins with an M.
+  await expect(user.map().getByTestId('map-measure')).toHaveAttribute('d', /^(M[^M]+){10}$/);
 });
 
 test.describe(() => {

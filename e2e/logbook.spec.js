@@ -97,5 +97,5 @@ test('a second tab says why it cannot open the records', async ({ user, context 
   await expect(second.getByText(/open in another tab/)).toBeVisible();
   await user.page.close();
   await second.goto('/observations');
-  await expect(second.getByText('Kestrel')).toBeVisible();
+  await expect(second.getByRole('button', { name: /^Kestrel, Quick/ })).toBeVisible();
 });
