@@ -1,4 +1,6 @@
-import { Button, Notice, SideBySide } from '@/components/ui';
+import { useState } from 'react';
+
+import { Button, ConfirmSheet, Notice, SideBySide } from '@/components/ui';
 import { discardDraft } from '@/jobs/endDraft';
 import { resume } from '@/jobs/startDraft';
 import { selectOpenDrafts, useDraftStore } from '@/store/draftStore';
@@ -9,6 +11,13 @@ export const useOpenEdit = (recordId: string) =>
   useDraftStore((state) => selectOpenDrafts(state).some(({ id }) => id === recordId));
 
 export function OpenEditNotice({ recordId }: { recordId: string }) {
+  const [isAsking, setAsking] = useState(false);
+
+  function discard() {
+    setAsking(false);
+    void discardDraft(recordId);
+  }
+
   return (
     useOpenEdit(recordId) && (
       <Notice
@@ -17,12 +26,17 @@ export function OpenEditNotice({ recordId }: { recordId: string }) {
       >
         <SideBySide>
           <Button label="Resume" onPress={() => openDraft(() => resume(recordId))} />
-          <Button
-            label="Discard them"
-            onPress={() => void discardDraft(recordId)}
-            variant="danger"
-          />
+          <Button label="Discard them" onPress={() => setAsking(true)} variant="danger" />
         </SideBySide>
+        {isAsking && (
+          <ConfirmSheet
+            confirmLabel="Discard"
+            onCancel={() => setAsking(false)}
+            onConfirm={discard}
+            text="Any bearing or media that you added is lost. The observation stays as it was saved."
+            title="Discard your changes?"
+          />
+        )}
       </Notice>
     )
   );

@@ -196,6 +196,8 @@ describe('several bearings', () => {
     user.sees('You left changes unsaved');
     expect(user.count('Correct bearing 2')).toBe(0);
     await user.tap('Discard them');
+    expect(count('drafts')).toBe(1);
+    await user.tap('Discard');
     expect([user.count('Correct bearing 2'), count('drafts')]).toEqual([1, 0]);
   });
 
