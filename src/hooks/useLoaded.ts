@@ -26,9 +26,14 @@ export function useLoaded<T>(
   useEffect(() => {
     if (!isDue) return undefined;
     let isWanted = true;
-    start().then(
-      (data) => isWanted && setLoaded({ stamp, data }),
-      (error: unknown) => isWanted && setLoaded({ stamp, error: messageOf(error) }),
+    // One tap can change the key in several renders, and only the last is worth the database's time.
+    void Promise.resolve().then(
+      () =>
+        isWanted &&
+        start().then(
+          (data) => isWanted && setLoaded({ stamp, data }),
+          (error: unknown) => isWanted && setLoaded({ stamp, error: messageOf(error) }),
+        ),
     );
     return () => {
       isWanted = false;

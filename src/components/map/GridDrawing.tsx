@@ -1,6 +1,6 @@
 import Svg, { G, Path, Text } from 'react-native-svg';
 
-import { toPixelPath } from '@/domain/map/camera';
+import { pathsIn } from '@/domain/map/camera';
 import { gridLines, scaleBar, type GridLine } from '@/domain/map/graticule';
 import type { MapShapes, Pixel, Viewport } from '@/domain/map/map.types';
 import { SVG_FONT, usePalette } from '@/theme';
@@ -9,7 +9,7 @@ import { GridGlyphs } from './GridGlyphs';
 import { areaFill, strokeOf } from './inks';
 
 const pathOf = (pixels: Pixel[]) =>
-  `M${pixels.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
+  `M${pixels.map(({ x, y }) => `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`).join('L')}`;
 
 /** Along the top and the left edge, clear of the corners. */
 function labelSpot({ axis, path: [start] }: GridLine, view: Viewport): Pixel | null {
@@ -27,6 +27,7 @@ type GridDrawingProps = Required<MapShapes> & { view: Viewport };
 
 export function GridDrawing({ view, markers, lines, areas }: GridDrawingProps) {
   const palette = usePalette();
+  const pixelsOf = pathsIn(view);
   const grid = gridLines(view);
   const scale = scaleBar(view);
   // The thin lines can be thousands, and all look alike: they share one path.
@@ -42,7 +43,7 @@ export function GridDrawing({ view, markers, lines, areas }: GridDrawingProps) {
       />
       {areas.map(({ id, points }) => (
         <Path
-          d={`${pathOf(toPixelPath(view, points))}Z`}
+          d={`${pathOf(pixelsOf(points))}Z`}
           fill={areaFill(palette)}
           key={id}
           stroke={palette.coral}
@@ -56,7 +57,7 @@ export function GridDrawing({ view, markers, lines, areas }: GridDrawingProps) {
         const { color, width, dashes } = strokeOf(line, palette);
         return (
           <Path
-            d={alike.map(({ points }) => pathOf(toPixelPath(view, points))).join('')}
+            d={alike.map(({ points }) => pathOf(pixelsOf(points))).join('')}
             fill="none"
             key={line.id}
             stroke={color}

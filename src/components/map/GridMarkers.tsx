@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo, startTransition, useEffect, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { isInView, pixelsIn } from '@/domain/map/camera';
@@ -43,7 +43,11 @@ const TouchAreas = memo(function TouchAreas({ view, markers, onMarkerPress }: Ma
 /** The markers' names and touch areas. The areas can be hundreds, so no frame waits for them. */
 export function GridMarkers(props: MarkersProps) {
   const { view, markers, onMarkerPress } = props;
-  const lagging = useDeferredValue(props);
+  const [lagging, setLagging] = useState(props);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => startTransition(() => setLagging(props)));
+    return () => cancelAnimationFrame(frame);
+  }, [props]);
   const pixelOf = pixelsIn(view);
   return (
     <>

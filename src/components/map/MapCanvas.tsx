@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffectEvent, useLayoutEffect, useState, type ReactNode } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, RoundButton, Stack } from '@/components/ui';
@@ -27,6 +27,8 @@ type MapCanvasProps = MapShapes & {
   buttons?: ReactNode;
   /** Floats over the top, so that it does not change the view. */
   notice?: ReactNode;
+  /** Stands under the map, which shrinks for it. */
+  callout?: ReactNode;
   onPick?(point: LatLon, scale: MapScale): void;
   onMarkerPress?(marker: MapMarker): void;
   onViewChange?(view: Viewport): void;
@@ -43,6 +45,7 @@ export function MapCanvas(props: MapCanvasProps) {
     draggableId,
     buttons,
     notice,
+    callout,
     onPick,
     onMarkerPress,
   } = props;
@@ -57,6 +60,16 @@ export function MapCanvas(props: MapCanvasProps) {
       ? { key: 'shapes', points: extentOf(props), keepsFitting: true }
       : props.frame;
   const { view, move, resize } = useCamera(frame, markers.find(({ isSelected }) => isSelected)?.at);
+
+  // The layout event comes two frames later, and the records would first be read for the old size.
+  const canvas = useRef<View>(null);
+  const hasCallout = Boolean(callout);
+  const measure = useEffectEvent(() => {
+    if (canvas.current) resize(canvas.current.getBoundingClientRect());
+  });
+  useLayoutEffect(() => {
+    if (hasCallout) measure();
+  }, [hasCallout]);
 
   const settledView = view && !isMoving && JSON.stringify(view);
   const reportView = useEffectEvent(() => view && props.onViewChange?.(view));
@@ -76,6 +89,7 @@ export function MapCanvas(props: MapCanvasProps) {
     <PaletteContext value={palette}>
       <View
         onLayout={({ nativeEvent }) => resize(nativeEvent.layout)}
+        ref={canvas}
         style={[
           styles.canvas,
           height ? { height } : styles.filling,
@@ -115,6 +129,7 @@ export function MapCanvas(props: MapCanvasProps) {
           </Stack>
         )}
       </View>
+      {callout}
     </PaletteContext>
   );
 }

@@ -29,7 +29,7 @@ function RecordsMap() {
   const [view, setView] = useState<Viewport | null>(null);
   const [selectedId, setSelectedId] = useState('');
   const [listed, setListed] = useState<ListedRecords | null>(null);
-  const { overview, scene, selected, isSelectedGone, error, retry } = useMapRecords(
+  const { overview, scene, isCurrent, selected, isSelectedGone, error, retry } = useMapRecords(
     range,
     view,
     selectedId,
@@ -38,12 +38,17 @@ function RecordsMap() {
   const camera = useMapFrame(focus?.points ?? overview?.extent);
 
   const [shownFocus, setShownFocus] = useState<typeof focus>(null);
+  const [isJumping, setJumping] = useState(false);
   if (focus && focus !== shownFocus) {
+    setJumping(true);
     setShownFocus(focus);
     setRange(ANY_DATE);
     setSelectedId(focus.id);
     camera.fitAgain();
   } else if (isSelectedGone) setSelectedId('');
+  else if (isJumping && isCurrent) setJumping(false);
+  // The groups of the last view would be wrong in the one that "Show on map" jumps to.
+  const drawn = isJumping ? undefined : scene;
 
   const selectedAtMs = useRef(0);
 
@@ -80,7 +85,7 @@ function RecordsMap() {
   }
 
   const isFilteredEmpty = overview?.count === 0 && Boolean(range.from || range.to);
-  const isAllOutOfView = Boolean(overview?.count) && scene?.isEmpty;
+  const isAllOutOfView = Boolean(overview?.count) && drawn?.isEmpty;
   const count = `${countOf(overview?.count ?? 0, 'observation')}${isAllOutOfView ? ', out of view' : ''}`;
   return (
     <Page
@@ -101,12 +106,22 @@ function RecordsMap() {
             <RoundButton icon="locate" name="Locate me" onPress={camera.locate} />
           </>
         }
+        callout={
+          selectedId !== '' && (
+            <Row style={styles.callout}>
+              <Stack grows>
+                {selected && <ObservationRow onPress={openRecord} row={selected} />}
+              </Stack>
+              <RoundButton icon="close" name="Close" onPress={() => select('')} />
+            </Row>
+          )
+        }
         frame={camera.frame}
         isInteractive
-        lines={scene?.lines}
+        lines={drawn?.lines}
         markers={[
           ...(camera.fix ? [markerAt('me', camera.fix, 'Your position')] : []),
-          ...(scene?.markers ?? []),
+          ...(drawn?.markers ?? []),
         ]}
         notice={
           camera.isLocating ? (
@@ -125,12 +140,6 @@ function RecordsMap() {
         onPick={onGroundPress}
         onViewChange={setView}
       />
-      {selectedId !== '' && (
-        <Row style={styles.callout}>
-          <Stack grows>{selected && <ObservationRow onPress={openRecord} row={selected} />}</Stack>
-          <RoundButton icon="close" name="Close" onPress={() => select('')} />
-        </Row>
-      )}
       {listed && <RecordsSheet {...listed} onClose={() => setListed(null)} />}
     </Page>
   );

@@ -50,7 +50,8 @@ export function useCamera(frame: Frame | null, selected: LatLon | undefined) {
       move((from) => keptClear(from, selected));
   }
 
-  function resize({ width, height }: Size) {
+  function resize(box: Size) {
+    const [width, height] = [Math.round(box.width), Math.round(box.height)];
     // A hidden page reports no size.
     if (width && height && (width !== size?.width || height !== size.height))
       setSize({ width, height });

@@ -70,7 +70,11 @@ export function readPointsInView(range: DateRange, view: Viewport) {
 }
 
 /** SQLite gathers the targets in view into small squares, much faster than JavaScript could. */
-export async function readSpots(range: DateRange, view: Viewport, exceptSeq = 0): Promise<Spot[]> {
+export async function readSpots(
+  range: DateRange,
+  view: Viewport,
+  exceptId: string,
+): Promise<Spot[]> {
   const { sql, params } = inRange(range);
   const { lon, isInView, cell } = viewSql(view, 'target');
   const rows = await selectArray<[number[], number, number, number, number, Spot['record']]>(
@@ -80,9 +84,10 @@ export async function readSpots(range: DateRange, view: Viewport, exceptSeq = 0)
      FROM (
        SELECT json_group_array(seq) AS seqs, CASE count(*) WHEN 1 THEN seq END AS alone,
               min(targetLat) AS south, min(${lon}) AS west, max(targetLat) AS north, max(${lon}) AS east
-       FROM observations ${sql} AND ${isInView} AND seq != ? GROUP BY ${cell}
+       FROM observations ${sql} AND ${isInView}
+       AND seq IS NOT (SELECT seq FROM observations WHERE id = ?) GROUP BY ${cell}
      )`,
-    [...params, exceptSeq],
+    [...params, exceptId],
   );
   return rows.map(([seqs, south, west, north, east, record]) => ({
     lat: (south + north) / 2,

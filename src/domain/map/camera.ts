@@ -36,15 +36,19 @@ export function pixelsIn(view: Viewport): (point: LatLon) => Pixel {
 
 export const toPixel = (view: Viewport, point: LatLon) => pixelsIn(view)(point);
 
-/** Each point goes the short way from the one before, so a line never wraps round the world. */
-export function toPixelPath(view: Viewport, points: LatLon[]): Pixel[] {
-  const [start] = points;
-  if (!start) return [];
-  const { x } = toPixel(view, start);
-  return points.map((point) => ({
-    x: x + wrap180(point.lon - start.lon) * pxPerDegree(view.zoom),
-    y: toPixel(view, point).y,
-  }));
+/** Each point goes the short way from the first, so a line never wraps round the world. */
+export function pathsIn(view: Viewport): (points: LatLon[]) => Pixel[] {
+  const pixelOf = pixelsIn(view);
+  const scale = pxPerDegree(view.zoom);
+  return (points) => {
+    const [start] = points;
+    if (!start) return [];
+    const { x } = pixelOf(start);
+    return points.map((point) => ({
+      x: x + wrap180(point.lon - start.lon) * scale,
+      y: pixelOf(point).y,
+    }));
+  };
 }
 
 export function toPoint(view: Viewport, { x, y }: Pixel): LatLon {

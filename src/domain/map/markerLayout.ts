@@ -1,6 +1,7 @@
 import { clamp } from '../geo';
 import { BUTTONS_PX, pixelsIn } from './camera';
 import type { MapLabel, MapMarker, Pixel, Size, Viewport } from './map.types';
+import { Neighbours } from './neighbours';
 
 /** The width of a target's diamond. Targets any closer would cover each other. */
 export const GLYPH_PX = 26;
@@ -23,6 +24,7 @@ function labelFor(
   marker: MapMarker,
   { x, y }: Pixel,
   view: Size,
+  glyphs: Neighbours<Pixel>,
   taken: Box[],
 ): MapLabel | undefined {
   const width = Math.min(MAX_LABEL_PX, Math.round(marker.name.length * LETTER_PX) + 12);
@@ -40,7 +42,12 @@ function labelFor(
     const isInView =
       Math.abs(box.x - view.width / 2) <= (view.width - width) / 2 &&
       Math.abs(box.y - view.height / 2) <= (view.height - LABEL_HEIGHT_PX) / 2 - TOP_EDGE_PX;
-    if (isInView && !taken.some((other) => overlap(box, other))) {
+    if (
+      !isInView ||
+      glyphs.around(box, (width + GLYPH_PX) / 2, (LABEL_HEIGHT_PX + GLYPH_PX) / 2)[0]
+    )
+      continue;
+    if (!taken.some((other) => overlap(box, other))) {
       taken.push(box);
       return { dx, dy, width };
     }
@@ -49,9 +56,9 @@ function labelFor(
 }
 
 /** Ends halfway to the nearest neighbour, so that a tap on one marker never lands on another. */
-function touchSize(spot: Pixel, spots: Pixel[]) {
+function touchSize(spot: Pixel, glyphs: Neighbours<Pixel>) {
   let nearest = FINGERTIP_PX;
-  for (const other of spots) {
+  for (const other of glyphs.around(spot, FINGERTIP_PX)) {
     if (other !== spot)
       nearest = Math.min(nearest, Math.max(Math.abs(other.x - spot.x), Math.abs(other.y - spot.y)));
   }
@@ -61,20 +68,17 @@ function touchSize(spot: Pixel, spots: Pixel[]) {
 /** Sizes each marker's touch area, and names targets where there is room, the topmost first. */
 export function layOutMarkers(markers: MapMarker[], view: Viewport): MapMarker[] {
   const pixelOf = pixelsIn(view);
-  const placed = markers.map((marker) => {
-    const { x, y } = pixelOf(marker.at);
-    return { marker, spot: { x, y, width: GLYPH_PX, height: GLYPH_PX } };
-  });
-  const spots = placed.map(({ spot }) => spot);
+  const placed = markers.map((marker) => ({ marker, spot: pixelOf(marker.at) }));
+  const glyphs = new Neighbours(placed.map(({ spot }) => spot));
   const { width, height } = BUTTONS_PX;
   const buttons = { x: view.width - width / 2, y: view.height - height / 2, width, height };
-  const taken = [buttons, ...spots];
+  const taken = [buttons];
   return placed
     .reverse()
     .map(({ marker, spot }) => ({
       ...marker,
-      touchPx: touchSize(spot, spots),
-      label: marker.kind === 'target' ? labelFor(marker, spot, view, taken) : undefined,
+      touchPx: touchSize(spot, glyphs),
+      label: marker.kind === 'target' ? labelFor(marker, spot, view, glyphs, taken) : undefined,
     }))
     .reverse();
 }

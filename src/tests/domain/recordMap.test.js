@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { projectTarget } from '@/domain/geo';
 import { cornersOf, fitted, keptClear, toPixel, toPoint } from '@/domain/map/camera';
 import { GLYPH_PX, LABEL_HEIGHT_PX } from '@/domain/map/markerLayout';
+import { Neighbours } from '@/domain/map/neighbours';
 import { closerView, recordShapes } from '@/domain/map/recordShapes';
 import { formatDateRange } from '@/domain/observation/dateRange';
 
@@ -92,6 +93,24 @@ test.each([
   for (const observer of of('observer'))
     for (const { x, y } of of('target', 'cluster'))
       expect(Math.hypot(observer.x - x, observer.y - y)).toBeGreaterThanOrEqual(22);
+});
+
+test('the neighbours of a spot are those that a search of all would find, also after a move', () => {
+  const pixel = fc.record({ x: spread(-300, 300), y: spread(-300, 300) });
+  const search = fc.tuple(
+    fc.array(pixel, { minLength: 1, size: 'large' }),
+    pixel,
+    spread(1, 200),
+    spread(1, 200),
+  );
+  holds(search, ([pixels, spot, across, down]) => {
+    const things = pixels.map((at, index) => ({ ...at, index }));
+    const neighbours = new Neighbours(things);
+    neighbours.move(things[0], { x: -things[0].y, y: things[0].x });
+    expect(neighbours.around(spot, across, down).sort((a, b) => a.index - b.index)).toEqual(
+      things.filter(({ x, y }) => Math.abs(x - spot.x) < across && Math.abs(y - spot.y) < down),
+    );
+  });
 });
 
 test('the selected target joins no group and lies on top', () => {

@@ -168,13 +168,20 @@ describe('a large log', () => {
     return {
       overview: await require('@/data/repositories/mapRecords').readOverview(ANY_DATE),
       sceneAt: (camera, more) =>
-        readMapScene({ range: ANY_DATE, view: { ...camera, ...SIZE }, few: null, ...more }),
+        readMapScene({
+          range: ANY_DATE,
+          view: { ...camera, ...SIZE },
+          few: null,
+          selectedId: '',
+          ...more,
+        }),
     };
   }
 
   test('200 records in view have their lines, also if only their hide is; among 201 only the selected one', async () => {
+    const fan = many(200, (deg) => aRecord({}, { azimuth: String(deg) }));
     const { sceneAt } = await withLog([
-      ...many(200, (deg) => aRecord({}, { azimuth: String(deg) })),
+      ...fan,
       aRecord({ observedAt: '2020-01-06T09:00:00+01:00' }),
       ...many(5, () => aRecord({}, { at: { lat: 47.5, lon: 8.5 } })),
     ]);
@@ -183,10 +190,28 @@ describe('a large log', () => {
       expect(thisYear.lines).toHaveLength(200);
       expect(thisYear.markers[0].name).toBe('Observer of 200 observations');
     }
-    const { lines, markers } = await sceneAt({ ...BERN, zoom: 13 }, { selectedSeq: 7 });
+    const { lines, markers } = await sceneAt({ ...BERN, zoom: 13 }, { selectedId: fan[6].id });
     expect([lines.length, markers.at(-1).isSelected]).toEqual([1, true]);
     const grouped = markers.flatMap(({ kind, seqs }) => (kind === 'cluster' ? seqs : []));
     expect([grouped.length, grouped.includes(7)]).toEqual([200, false]);
+  });
+
+  test('a callout that shrinks the map costs one reading, by a tap and by "Show on map"', async () => {
+    const user = await openMap(...many(201, () => quick('Wren', FAR)), quick('Owl'));
+    async function readingsOn(name, height) {
+      phone.mapSize = { width: 360, height };
+      phone.operations.length = 0;
+      await user.tap(name);
+      return phone.operations.filter((sql) => /UNION ALL/.test(sql)).length;
+    }
+    expect(await readingsOn('Owl', 290)).toBe(1);
+    await readingsOn('Close', 400);
+    await user.tap('Observations', /^Owl, /);
+    expect(await readingsOn('Show on map', 290)).toBe(1);
+    expect([user.count('Owl'), user.count(/^Owl, /)]).toEqual([1, 1]);
+
+    await user.tap(/^Owl, /, 'Show on map');
+    expect(user.count('Owl')).toBe(1);
   });
 
   test('it is framed across the antimeridian, and records at one spot are listed', async () => {

@@ -1,7 +1,5 @@
 import { restartProcess } from './process';
 
-const MAP_LAYOUT = { nativeEvent: { layout: { width: 360, height: 400 } } };
-
 /** Walks the plain tree, since a query after every step would take an eighth of a test's time. */
 function shownMaps(node) {
   if (Array.isArray(node)) return node.flatMap(shownMaps);
@@ -38,7 +36,7 @@ export async function launchApp(initialUrl = '/') {
       await act(() => jest.advanceTimersByTimeAsync(ms));
       for (let round = 0; round < 3; round++) {
         for (const map of shownMaps(user.screen.toJSON()))
-          act(() => void map.props.onLayout(MAP_LAYOUT));
+          act(() => void map.props.onLayout({ nativeEvent: { layout: phone.mapSize } }));
         await act(() => jest.advanceTimersByTimeAsync(10));
       }
     },

@@ -15,6 +15,7 @@ function newPhone() {
     isOnline: true,
     hasMapKey: false,
     isMapSlow: false,
+    mapSize: { width: 360, height: 400 },
     permissions: { location: 'undetermined', camera: 'undetermined', microphone: 'undetermined' },
     answers: { location: 'granted', camera: 'granted', microphone: 'granted' },
     asked: [],

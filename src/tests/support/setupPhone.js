@@ -94,6 +94,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 beforeAll(async () => {
+  // Only a map measures itself.
+  require('react-native').View.prototype.getBoundingClientRect = () => globalThis.phone.mapSize;
   globalThis.SQL = await require('sql.js')();
 });
 
