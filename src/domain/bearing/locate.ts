@@ -9,6 +9,7 @@ import {
 import { trueAzimuth } from './azimuth';
 import type { Bearing } from './bearing.types';
 import { accuracyOf } from './place';
+import { withRepeatsAsOne } from './repeats';
 
 /** The distance that was read with a bearing, as against one that the others gave it. */
 export const ownDistance = ({ distance }: Bearing) =>
@@ -27,7 +28,7 @@ export function rayOf(bearing: Bearing): Ray {
 }
 
 export const locate = (bearings: Bearing[]): LocatedTarget | Refusal =>
-  locateTarget(bearings.map(rayOf));
+  locateTarget(withRepeatsAsOne(bearings.map(rayOf)));
 
 /** A record's first bearing always has a distance: if none was read, the one to the target. */
 export function withLeadDistance(

@@ -1,6 +1,6 @@
 import { roundTo, uncertaintyRadius } from '../geo';
 import { stampInZoneOf } from '../observation/time';
-import type { Bearing } from './bearing.types';
+import type { Bearing, Place } from './bearing.types';
 import { unflatten, type FlatBearing } from './flat';
 import { accuracyOf } from './place';
 
@@ -65,3 +65,6 @@ export const radiusOfVersion1 = (old: Version1Errors) =>
     }),
     1,
   );
+
+export const quickRadiusOfVersion1 = (old: Pick<Place, 'accuracyM' | 'fixStale'>) =>
+  old.accuracyM === null || old.fixStale ? null : 2 * old.accuracyM;

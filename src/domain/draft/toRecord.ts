@@ -4,7 +4,7 @@ import { ownDistance, withLeadDistance } from '../bearing/locate';
 import { roundTo, toLv95, type LatLon, type Refusal } from '../geo';
 import type { ObservationRecord } from '../observation/observation.types';
 import type { FormValues } from '../observation/observation.validation';
-import { quickRadius } from '../observation/record';
+import { quickPlaceOf, quickRadius } from '../observation/record';
 import type { Draft } from './draft.types';
 import { NO_PLACE } from './entry';
 import { entryOf, outcomeOf } from './steps';
@@ -19,9 +19,10 @@ function targetFields(target: LatLon) {
   };
 }
 
-function quickFields(draft: Draft) {
+function quickFields(draft: Draft, saved: ObservationRecord | null) {
   const { place } = entryOf(draft);
   if (!place) return NO_PLACE;
+  if (saved && isEqual(place, quickPlaceOf(saved))) return saved;
   const { source: positionSource, accuracyM, fixAt, fixStale } = place;
   return {
     ...targetFields(place),
@@ -33,7 +34,6 @@ function quickFields(draft: Draft) {
 function bearingFields(draft: Draft, saved: ObservationRecord | null) {
   const { bearings, located } = outcomeOf(draft);
   const savedReadings = saved?.bearings.map((old) => ({ ...old, distance: ownDistance(old) }));
-  // The same readings keep their target to the digit, whichever release computed it.
   const isWhole = bearings.length === draft.entries.length;
   if (saved && isWhole && isEqual(bearings, savedReadings)) return saved;
   if ('error' in located) return located;
@@ -53,7 +53,8 @@ export function recordOfDraft(
   saved: ObservationRecord | null,
   now: Date,
 ): ObservationRecord | Refusal {
-  const position = draft.type === 'quick' ? quickFields(draft) : bearingFields(draft, saved);
+  // The same readings keep their target and radius to the digit, whichever release computed them.
+  const position = draft.type === 'quick' ? quickFields(draft, saved) : bearingFields(draft, saved);
   if ('error' in position) return position;
   const record: ObservationRecord = {
     ...position,

@@ -1,3 +1,4 @@
+import { ASSUMED } from '../bearing/assumptions';
 import type { Place } from '../bearing/bearing.types';
 import { locate } from '../bearing/locate';
 import { groupDigits, type LatLon, type LocatedTarget } from '../geo';
@@ -18,9 +19,14 @@ export const quickPlaceOf = (record: Observation): Place => ({
   fixStale: record.fixStale,
 });
 
-/** Null where it is unknown: an old fix says nothing about where the user had got to. */
-export const quickRadius = ({ accuracyM, fixStale }: Pick<Place, 'accuracyM' | 'fixStale'>) =>
-  accuracyM === null || fixStale ? null : 2 * accuracyM;
+/**
+ * A typed ± is a bound already, where a fix's or a pin's holds only two times in three. Null where
+ * it is unknown: an old fix says nothing about where the user had got to.
+ */
+export function quickRadius({ source, accuracyM, fixStale }: Place) {
+  if (accuracyM === null || fixStale) return null;
+  return source === 'manual' ? Math.max(accuracyM, 2 * ASSUMED.minPlaceAccuracyM) : 2 * accuracyM;
+}
 
 /** The stored target and radius, with what the fit says of each bearing. */
 export function locatedOf(record: ObservationRecord): LocatedTarget {

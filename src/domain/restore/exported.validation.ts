@@ -3,11 +3,10 @@ import { z } from 'zod';
 import { LIMITS } from '@/config/limits';
 
 import { unflatten } from '../bearing/flat';
-import { bearingsOfVersion1, radiusOfVersion1 } from '../bearing/version1';
+import { bearingsOfVersion1, quickRadiusOfVersion1, radiusOfVersion1 } from '../bearing/version1';
 import { subjectOrUnnamed } from '../export/naming';
 import type { Refusal } from '../geo';
 import type { ObservationRecord } from '../observation/observation.types';
-import { quickRadius } from '../observation/record';
 
 /** Counts an emoji as one character, as the form does. The database cannot hold a NUL. */
 const text = (max: number) =>
@@ -113,7 +112,7 @@ const version1 = common
   .transform(({ bearing, ...rest }): ObservationRecord => ({
     ...rest,
     subject: subjectOrUnnamed(rest.subject),
-    uncertaintyRadiusM: bearing ? radiusOfVersion1(bearing) : quickRadius(rest),
+    uncertaintyRadiusM: bearing ? radiusOfVersion1(bearing) : quickRadiusOfVersion1(rest),
     bearings: bearing ? bearingsOfVersion1(bearing, rest.observedAt) : [],
   }));
 

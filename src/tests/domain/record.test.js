@@ -2,10 +2,11 @@ import * as fc from 'fast-check';
 import Papa from 'papaparse';
 
 import { flatten, unflatten } from '@/domain/bearing/flat';
+import { placeFromText } from '@/domain/bearing/place';
 import { draftOfRecord } from '@/domain/draft/draft';
 import { recordOfDraft } from '@/domain/draft/toRecord';
 import { csvHeader, csvRows } from '@/domain/export/csv';
-import { courseBetween, parsePosition } from '@/domain/geo';
+import { courseBetween, parsePosition, projectTarget } from '@/domain/geo';
 import { observationSchema } from '@/domain/observation/observation.validation';
 import { positionOf } from '@/domain/observation/record';
 import { shareText } from '@/domain/observation/shareText';
@@ -13,7 +14,16 @@ import { searchKey, subjectKey } from '@/domain/observation/subject';
 import { withWallTime } from '@/domain/observation/time';
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings.types';
 
-import { after, aRecord, BERN, NOW, someValues, typedPlace, WORLD } from '../support/factories';
+import {
+  aDraft,
+  after,
+  aRecord,
+  BERN,
+  NOW,
+  someValues,
+  typedPlace,
+  WORLD,
+} from '../support/factories';
 import { anyPoint, holds, spread } from '../support/random';
 
 beforeAll(() => jest.useFakeTimers({ now: NOW.getTime() }));
@@ -97,6 +107,60 @@ describe('a bearing', () => {
     [{ at: BERN, azimuth: '20' }, /same (place|spot)/],
   ])('crossed from %j alone gives no record', (other, cause) => {
     expect(aRecord({}, { ...CROSS, more: [other] }).error).toMatch(cause);
+  });
+});
+
+describe('bearings repeated from one spot', () => {
+  const radiusOf = (input) => aRecord({}, input).uncertaintyRadiusM;
+  const again = (count, reading) =>
+    Array.from({ length: count }, (_, index) => ({
+      at: projectTarget(BERN, 70 * index, 3),
+      ...reading,
+    }));
+
+  test('shrink the radius no further than the best of them does', () => {
+    const reading = fc.record({
+      azimuth: typed(0, 359),
+      distance: typed(200, 5000),
+      compass: fc.constantFrom(null, 'high'),
+    });
+    holds(fc.tuple(reading, fc.integer({ min: 1, max: 6 })), ([first, count]) => {
+      expect(radiusOf({ ...first, more: again(count, first) }) / radiusOf(first)).toBeGreaterThan(
+        0.95,
+      );
+    });
+  });
+
+  test('do not sharpen a crossing', () => {
+    const more = [EAST, ...again(3, { azimuth: '0' })];
+    expect(radiusOf({ ...CROSS, more }) / radiusOf(CROSS)).toBeGreaterThan(0.95);
+  });
+
+  test('are averaged, and a better reading among them counts in full', () => {
+    const mean = aRecord({}, { azimuth: '88', more: again(1, { azimuth: '92' }) });
+    expect(courseBetween(BERN, positionOf(mean)).azimuthDeg).toBeCloseTo(90, 0);
+    const sharp = { azimuth: '90', errorDeg: 2, distance: '1000', range: { source: 'measured' } };
+    expect(radiusOf({ more: again(1, sharp) }) / radiusOf(sharp)).toBeCloseTo(1, 1);
+  });
+});
+
+describe('a target that is sent on as a quick capture', () => {
+  function keptFrom(record) {
+    const { value, precisionM } = parsePosition(shareText(record).split('\n\n')[0]);
+    const place = placeFromText(value, precisionM);
+    const draft = after(aDraft({ type: 'quick' }), [{ type: 'choosePlace', place }]);
+    return recordOfDraft(draft, someValues(), null, NOW);
+  }
+
+  test('keeps its ±, however often', () => {
+    const once = keptFrom({ ...aRecord(), uncertaintyRadiusM: 340 });
+    expect([once, keptFrom(once)].map((kept) => kept.uncertaintyRadiusM)).toEqual([340, 340]);
+  });
+
+  test('keeps the ± that an earlier release gave it, through an edit of its notes', () => {
+    const saved = { ...keptFrom(aRecord()), uncertaintyRadiusM: 540 };
+    const edited = recordOfDraft(draftOfRecord(saved), someValues({ notes: 'Ledge' }), saved, NOW);
+    expect(edited).toMatchObject({ notes: 'Ledge', uncertaintyRadiusM: 540 });
   });
 });
 
