@@ -12,6 +12,8 @@ import { ignoreFailure, withRecordsLock } from './locks';
 
 /** Scrubbing holds the database, so the screens load first. */
 const SCRUB_DELAY_MS = 1000;
+/** A larger file would hold up the user's next tap, so it waits until they leave the app. */
+const QUICK_SCRUB_BYTES = 1_500_000;
 
 export const deleteRecord = (record: ObservationRecord) =>
   withRecordsLock(async () => {
@@ -21,7 +23,7 @@ export const deleteRecord = (record: ObservationRecord) =>
     // An export that is still in the cache may hold the record.
     await ignoreFailure(archives.remove());
     bumpRevision();
-    setTimeout(() => void ignoreFailure(scrubDatabase()), SCRUB_DELAY_MS);
+    setTimeout(() => void ignoreFailure(scrubDatabase(QUICK_SCRUB_BYTES)), SCRUB_DELAY_MS);
   });
 
 /** Resolves to how many files resisted; they are tried again at the next launch. */

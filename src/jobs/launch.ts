@@ -1,6 +1,7 @@
 import { readDrafts } from '@/data/repositories/drafts';
 import { scrubDatabase } from '@/data/repositories/scrub';
 import { readSettings } from '@/data/repositories/settings';
+import { onFrontChange } from '@/services/appState';
 import { archives } from '@/services/files/archives';
 import { useDraftStore } from '@/store/draftStore';
 import { useSettings } from '@/store/settingsStore';
@@ -15,6 +16,7 @@ export async function launch() {
   useSettings.setState(await readSettings());
   useDraftStore.setState(await readDrafts());
   startMirroring();
+  onFrontChange((inFront) => inFront || void ignoreFailure(scrubDatabase()));
 
   void recoverShots();
   void withRecordsLock(async () => {

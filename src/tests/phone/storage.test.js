@@ -35,9 +35,10 @@ test.each([
 
 describe('no copy of a deleted record’s text stays in the file', () => {
   /** Records of mixed sizes, written in no order, make pages split and leave copies behind. */
-  async function deleteMany() {
+  async function deleteMany(spareBytes = 0) {
     const app = await launchJobs();
     const random = uniforms(7, 3000);
+    phone.database.exec(`CREATE TABLE ballast AS SELECT zeroblob(${spareBytes})`);
     // As in a file whose old copies are not blanked.
     phone.database.exec('PRAGMA secure_delete = OFF');
     const records = Array.from({ length: 300 }, (_, index) =>
@@ -59,6 +60,15 @@ describe('no copy of a deleted record’s text stays in the file', () => {
   test('a moment after the deletion', async () => {
     await deleteMany();
     await jest.advanceTimersByTimeAsync(1500);
+    expect(copies()).toBeNull();
+  });
+
+  test('of a large logbook once the user leaves the app, so that no tap waits for it', async () => {
+    await deleteMany(2e6);
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect(phone.operations.filter((sql) => /VACUUM/.test(sql))).toEqual([]);
+    phone.setAppState('background');
+    await jest.advanceTimersByTimeAsync(1);
     expect(copies()).toBeNull();
   });
 
