@@ -45,7 +45,6 @@ function Steps({ draft }: { draft: Draft }) {
   const stepKey = `${step} ${entryId}`;
   const [openingStep] = useState(stepKey);
   const hasTried = triedStep === stepKey;
-  const outcome = outcomeOf(draft);
 
   const send = (event: DraftEvent) => dispatch(id, event);
 
@@ -99,13 +98,13 @@ function Steps({ draft }: { draft: Draft }) {
           isLeaving={isAsking}
           keepError={keeping.error}
           key={stepKey}
-          obstacle={hasTried ? obstacleOf(draft, true, outcome) : null}
+          obstacle={hasTried ? obstacleOf(draft, true) : null}
           onBack={onBack}
           onKeep={onKeep}
           onLeave={onLeave}
           onNext={onNext}
           onSaved={onSaved}
-          outcome={outcome}
+          outcome={outcomeOf(draft)}
           send={send}
         />
       </PaletteContext>

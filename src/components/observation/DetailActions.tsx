@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { Answer, Button, ConfirmSheet, SideBySide } from '@/components/ui';
 import { messageOf } from '@/domain/errors';
-import { extentOf, recordMapShapes } from '@/domain/map/shapes';
+import type { LatLon } from '@/domain/geo';
 import { positionOf } from '@/domain/observation/record';
 import { shareText } from '@/domain/observation/shareText';
 import { useAction } from '@/hooks/useAction';
@@ -15,14 +15,19 @@ import { leavePage, openExport } from '../shell/navigation';
 import { OpenInMaps } from './OpenInMaps';
 import type { RecordProps } from './WithRecord';
 
-export function DetailActions({ record }: RecordProps) {
+type DetailActionsProps = RecordProps & {
+  /** What "Show on map" frames. */
+  extent: LatLon[];
+};
+
+export function DetailActions({ record, extent }: DetailActionsProps) {
   const { id } = record;
   const [isAsking, setAsking] = useState(false);
   const [shareNote, setShareNote] = useState<string | null>(null);
   const deletion = useAction();
 
   function showOnMap() {
-    useRecordsStore.setState({ mapFocus: { id, points: extentOf(recordMapShapes(record)) } });
+    useRecordsStore.setState({ mapFocus: { id, points: extent } });
     router.dismissTo('/map');
   }
 

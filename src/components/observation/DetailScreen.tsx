@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { Badge, Hero, LabelledValue, Page, Panel, RoundButton, Row, Txt } from '@/components/ui';
 import { describePlace } from '@/domain/bearing/describe';
 import { formatRoughMetres } from '@/domain/geo';
-import { recordMapShapes } from '@/domain/map/shapes';
+import { bearingShapes, extentOf, positionShapes } from '@/domain/map/shapes';
 import { locatedOf, positionOf, quickPlaceOf, TYPE_NAMES } from '@/domain/observation/record';
 import { formatStamp, formatStampHere, stampOf } from '@/domain/observation/time';
 import { startEdit } from '@/jobs/startDraft';
@@ -40,6 +40,9 @@ function QuickReadout({ record }: RecordProps) {
 
 export function DetailScreen({ record }: RecordProps) {
   const located = record.type === 'bearing' ? locatedOf(record) : null;
+  const shapes = located
+    ? bearingShapes(record.bearings, located)
+    : positionShapes(positionOf(record));
   const saved = (moment: string) => formatStamp(stampOf(Date.parse(moment)));
   return (
     <Page
@@ -76,7 +79,7 @@ export function DetailScreen({ record }: RecordProps) {
         )}
       </Hero>
       {located ? <MoreBearings record={record} /> : <PlaceNotice place={quickPlaceOf(record)} />}
-      <MapCanvas {...recordMapShapes(record)} height={220} />
+      <MapCanvas {...shapes} height={220} />
       {located && <BearingCards located={located} record={record} />}
       {Boolean(record.behaviour ?? record.notes) && (
         <Panel>
@@ -89,7 +92,7 @@ export function DetailScreen({ record }: RecordProps) {
         </Panel>
       )}
       {record.media.length > 0 && <MediaGallery items={record.media} />}
-      <DetailActions record={record} />
+      <DetailActions extent={extentOf(shapes)} record={record} />
       <Txt isCentred tone="muted" variant="small">
         {`Saved ${saved(record.createdAt)}${record.updatedAt === record.createdAt ? '' : ` · changed ${saved(record.updatedAt)}`}`}
       </Txt>

@@ -2,9 +2,9 @@ import { LIMITS } from '@/config/limits';
 
 import { isSameWallTime, wallTimeOf } from '../observation/time';
 import type { Draft, DraftEvent, Entry, World } from './draft.types';
-import { blankEntry, withReadingShown } from './entry';
+import { blankEntry, isAimed, withReadingShown } from './entry';
 import { nextEntry, withFreshFix, withFrozenPlace } from './nextEntry';
-import { arrive, entryOf, goBack, goOn, obstacleOf, outcomeOf, revise, withoutUndo } from './steps';
+import { arrive, entryOf, goBack, goOn, obstacleOf, revise, withoutUndo } from './steps';
 
 const changeEntry = (draft: Draft, id: string, change: (entry: Entry) => Entry): Draft => ({
   ...draft,
@@ -12,7 +12,7 @@ const changeEntry = (draft: Draft, id: string, change: (entry: Entry) => Entry):
 });
 
 function next(draft: Draft, world: World): Draft {
-  const obstacle = obstacleOf(draft, world.fix !== null, outcomeOf(draft));
+  const obstacle = obstacleOf(draft, world.fix !== null);
   // A bearing that was taken with no fix gets its position step afterwards.
   if (draft.step === 'bearing' && obstacle?.field === 'position') return goOn(draft, 'observer');
   if (draft.step === 'form' || obstacle) return draft;
@@ -28,7 +28,7 @@ function next(draft: Draft, world: World): Draft {
 }
 
 export const canAddBearing = ({ type, entries }: Draft) =>
-  type === 'bearing' && entries.filter((entry) => entry.reading).length < LIMITS.bearings;
+  type === 'bearing' && entries.filter(isAimed).length < LIMITS.bearings;
 
 function addBearing(draft: Draft, entryId: string): Draft {
   if (!canAddBearing(draft)) return draft;

@@ -16,18 +16,21 @@ export const entryOf = ({ entries, entryId }: Draft): Entry =>
 export type Outcome = { bearings: Bearing[]; located: LocatedTarget | Fault };
 
 export function outcomeOf({ entries }: Draft): Outcome {
-  const results = entries.filter((entry) => entry.reading).map(bearingOf);
+  const results = entries.filter(isAimed).map(bearingOf);
   const bearings = results.filter((result): result is Bearing => !('error' in result));
   const located = results.find((result) => 'error' in result) ?? locate(bearings);
   return { bearings, located: 'error' in located ? { field: 'bearings', ...located } : located };
 }
 
 /** What keeps the user on this step. A place that follows the GPS needs a fix. */
-export function obstacleOf(draft: Draft, hasFix: boolean, outcome: Outcome): Fault | null {
+export function obstacleOf(draft: Draft, hasFix: boolean): Fault | null {
   const entry = entryOf(draft);
   if (draft.step === 'observer')
     return (entry.placeRule === 'followsGps' ? hasFix : entry.place) ? null : NO_PLACE;
-  if (draft.step === 'result') return 'error' in outcome.located ? outcome.located : null;
+  if (draft.step === 'result') {
+    const { located } = outcomeOf(draft);
+    return 'error' in located ? located : null;
+  }
   const bearing = bearingOf(entry);
   if ('error' in bearing) return bearing;
   const needsDistance = draft.step === 'mapDistance' || draft.entries.length === 1;

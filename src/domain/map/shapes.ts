@@ -3,8 +3,6 @@ import { LIMITS } from '@/config/limits';
 import { trueAzimuth } from '../bearing/azimuth';
 import type { Bearing } from '../bearing/bearing.types';
 import { courseBetween, projectTarget, type LatLon, type LocatedTarget } from '../geo';
-import type { ObservationRecord } from '../observation/observation.types';
-import { locatedOf, positionOf } from '../observation/record';
 import type { MapLine, MapMarker, MapShapes } from './map.types';
 
 export const markerAt = (kind: MapMarker['kind'], at: LatLon, name: string): MapMarker => ({
@@ -52,10 +50,9 @@ export function bearingShapes(bearings: Bearing[], located?: LocatedTarget): Req
   };
 }
 
-export const recordMapShapes = (record: ObservationRecord): MapShapes =>
-  record.type === 'bearing'
-    ? bearingShapes(record.bearings, locatedOf(record))
-    : { markers: [markerAt('target', positionOf(record), 'Position')] };
+export const positionShapes = (at: LatLon): MapShapes => ({
+  markers: [markerAt('target', at, 'Position')],
+});
 
 /** What a view of these shapes must hold; rays run on beyond it. */
 export const extentOf = ({ markers, areas = [] }: MapShapes): LatLon[] => [
