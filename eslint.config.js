@@ -25,6 +25,8 @@ module.exports = defineConfig([
   expo,
   {
     settings: {
+      // The compiler checks what libraries export, in a fraction of the time.
+      'import/ignore': ['node_modules'],
       'import/resolver': { typescript: { extensions: ['.ts', '.tsx', '.js', '.d.ts'] } },
     },
   },

@@ -19,6 +19,13 @@ const onPhone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  transform: {
+    // The phones run the screens through the React Compiler, which jest-expo leaves out.
+    'src/(components|hooks)/.*\\.tsx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   testMatch: ['<rootDir>/src/tests/phone/**/*.test.js'],
   runtime: '<rootDir>/src/tests/support/runtime.js',
   clearMocks: true,
@@ -29,6 +36,7 @@ module.exports = {
   // The first render compiles the whole app.
   testTimeout: 180_000,
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/src/tests/support/sequencer.js',
   projects: [
     {
       ...shared,

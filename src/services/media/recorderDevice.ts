@@ -3,13 +3,10 @@ import { Platform } from 'react-native';
 
 import type { RecorderDevice } from './recorderDevice.types';
 
-// eslint-disable-next-line import/namespace -- a native module, which the rule takes for a namespace
-const { AudioRecorder } = AudioModule;
-
 export const recorderDevice: RecorderDevice = {
   // The native constructor takes the options flat.
   create: ({ ios, android, web, ...common }) =>
-    new AudioRecorder({ ...common, ...(Platform.OS === 'ios' ? ios : android) }),
+    new AudioModule.AudioRecorder({ ...common, ...(Platform.OS === 'ios' ? ios : android) }),
 
   /** iOS prefers a Bluetooth headset, at telephone quality. A plugged-in microphone is left alone. */
   async chooseInput(recorder) {

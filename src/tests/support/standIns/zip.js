@@ -55,7 +55,7 @@ module.exports = {
       if (!isAndroid() && !fs.existsSync(path.join(source, name))) continue;
       const bytes = read(path.join(source, name));
       entries[name] = globalThis.phone.zipTruncates ? bytes.slice(0, 1) : bytes;
-      fs.writeFileSync(target, zipSync(entries));
+      fs.writeFileSync(target, zipSync(entries, { level: 0 }));
       listeners.forEach((listener) => listener({ progress: (index + 1) / names.length }));
     }
     if (!isAndroid()) stopIfCancelled();
