@@ -21,38 +21,42 @@ const EXAMPLE_DISTANCE_M = 300;
 /** A walk is worth it if it takes the radius below this fraction of what it was. */
 const WORTHWHILE_FRACTION = 0.85;
 
-/** The sideways walk that gives a good crossing, and whether a bearing from there would shrink the radius. */
+/**
+ * The walk that gives a good crossing, and whether a bearing from there would shrink the radius. It
+ * goes round the target: straight sideways, a wide crossing would lie several times as far from it.
+ */
 function planWalk(bearing: Bearing) {
   const { place, azimuth } = bearing;
   const distanceM = ownDistance(bearing)?.metres ?? EXAMPLE_DISTANCE_M;
   const crossingDeg = clamp(2 * Math.SQRT2 * azimuth.errorDeg, 30, 75);
-  const walkM = Math.max(distanceM * Math.tan(toRad(crossingDeg)), 6 * accuracyOf(place));
+  const walkM = Math.max(2 * distanceM * Math.sin(toRad(crossingDeg / 2)), 6 * accuracyOf(place));
+  const turnDeg = 90 - crossingDeg / 2;
 
   const ray = rayOf(bearing);
-  const observer = projectTarget(place, ray.azimuthDeg + 90, walkM);
+  const observer = projectTarget(place, ray.azimuthDeg + turnDeg, walkM);
   const { azimuthDeg } = courseBetween(observer, projectTarget(place, ray.azimuthDeg, distanceM));
   const { observerAccuracyM, azimuthErrorDeg } = ray;
   const after = locateTarget([ray, { observer, observerAccuracyM, azimuthDeg, azimuthErrorDeg }]);
   const before = locate([bearing]);
   const toBeatM = 'error' in before ? distanceM : before.radiusM * WORTHWHILE_FRACTION;
   const isPlaceRough = 2 * accuracyOf(place) > distanceM * toRad(azimuth.errorDeg);
-  return { walkM, isPlaceRough, isWorthIt: 'radiusM' in after && after.radiusM < toBeatM };
+  return { walkM, turnDeg, isPlaceRough, isWorthIt: 'radiusM' in after && after.radiusM < toBeatM };
 }
 
 /** Where to take a bearing that crosses this one. */
 export function walkAdvice(bearing: Bearing): { text: string; isWorthIt: boolean } {
-  const { walkM, isWorthIt, isPlaceRough } = planWalk(bearing);
-  const side = (turnDeg: number) => {
-    const deg = trueAzimuth(bearing.azimuth) + turnDeg;
+  const { walkM, turnDeg, isWorthIt, isPlaceRough } = planWalk(bearing);
+  const side = (sign: number) => {
+    const deg = trueAzimuth(bearing.azimuth) + sign * turnDeg;
     return `${formatCompassPoint(deg)} (${Math.round(wrap360(deg)) % 360}°)`;
   };
   const walk = ownDistance(bearing)
     ? 'Walk'
     : `For a target ${formatRoughMetres(EXAMPLE_DISTANCE_M)} away, walk`;
-  const way = `${walk} about ${formatRoughMetres(walkM)} ${side(-90)} or ${side(90)} of bearing 1, and aim at the same spot.`;
+  const way = `${walk} about ${formatRoughMetres(walkM)} ${side(-1)} or ${side(1)} of bearing 1, and aim at the same spot.`;
   const doubt = isPlaceRough
     ? `A position of ${formatRadius(accuracyOf(bearing.place))} is too rough to gain much from a walk. Get a better one first.`
-    : `Bearings of ± ${bearing.azimuth.errorDeg}° are too rough to gain much from one walk. Get closer instead, or take several from all around.`;
+    : `Bearings of ± ${bearing.azimuth.errorDeg}° are too rough to gain much from one walk, so take several from all around.`;
   return { text: isWorthIt ? way : `${doubt} ${way}`, isWorthIt };
 }
 
@@ -77,7 +81,7 @@ export function radiusAdvice(bearings: Bearing[], located: LocatedTarget): strin
   if (conflict) return conflict;
   if (bearing && bearings.length > 1 && isVague(bearings, located)) return walkAdvice(bearing).text;
   if (bearings.length > 1 || !distance)
-    return `The ± comes from ${bearings.length - located.outliers.length} bearings. Getting closer would shrink it.`;
+    return `Found from ${bearings.length - located.outliers.length} bearings. One from closer by would shrink the ±.`;
 
   const parts = uncertaintyParts({
     ...rayOf(bearing),

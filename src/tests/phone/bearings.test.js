@@ -74,7 +74,7 @@ describe('open bearings', () => {
     await aimAtOwl(user, BERN);
     await user.tap('Lock bearing', 'Keep for later', 'Add a bearing to Unnamed');
     user.sees(
-      /^For a target 300 m away, walk about 170 m north-west/,
+      /^For a target 300 m away, walk about 160 m north-west/,
       'You are still at bearing 1',
     );
     await user.tap('Keep for later', 'Quick capture');
@@ -169,7 +169,7 @@ describe('several bearings', () => {
     user.sees(
       'Left out',
       /^Misses the target by 3\d0 m \(60.0°\)$/,
-      'The ± comes from 3 bearings. Getting closer would shrink it.',
+      'Found from 3 bearings. One from closer by would shrink the ±.',
     );
     await user.tap('Correct bearing 3');
     await user.fill({ Azimuth: towardsOwl(around(50)).azimuth });
