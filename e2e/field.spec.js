@@ -94,3 +94,14 @@ test('the browser’s Back button loses nothing that was typed', async ({ user, 
   await user.tap(/^Unnamed, /, 'Add a distance');
   await expect(user.field('Azimuth')).toHaveValue('123');
 });
+
+test('a double tap on a button that lies over the tab bar changes no tab', async ({ user }) => {
+  await user.open();
+  await user.toBearingStep();
+  await user.doubleTap('Keep for later');
+  await user.sees('Quick capture');
+  await user.tab('Map');
+  await user.tap('Dates');
+  await user.doubleTap('All dates', { x: 20 });
+  await user.tap('Show all');
+});

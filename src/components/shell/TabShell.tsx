@@ -1,8 +1,10 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { BottomTabBar, Tabs } from 'expo-router/js-tabs';
 import { useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Txt, type IconName } from '@/components/ui';
+import { useRest } from '@/components/ui/useRest';
 import { space, usePalette } from '@/theme';
 
 import { covering } from './covering';
@@ -13,6 +15,11 @@ const TABS: { name: string; title: string; icon: IconName }[] = [
   { name: 'map', title: 'Map', icon: 'map-outline' },
   { name: 'statistics', title: 'Statistics', icon: 'bar-chart-outline' },
 ];
+
+/** The bar lies under the last button of pages and sheets, where the second half of a double tap would reach it. */
+function DoubleTapCover() {
+  return useRest() && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+}
 
 export function TabShell() {
   const { bottom } = useSafeAreaInsets();
@@ -45,6 +52,12 @@ export function TabShell() {
           paddingTop: space.xs,
         },
       }}
+      tabBar={(props) => (
+        <View>
+          <BottomTabBar {...props} />
+          <DoubleTapCover />
+        </View>
+      )}
     >
       {TABS.map(({ name, title, icon }) => (
         <Tabs.Screen
