@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Page, RoundButton, Row, SideBySide, Txt } from '@/components/ui';
 import type { Fault } from '@/domain/draft/draft.types';
+import { isAimed } from '@/domain/draft/entry';
 import { corner, usePalette } from '@/theme';
 
 import type { StepProps } from '../draft/draft.types';
@@ -35,7 +36,7 @@ type StepPageProps = StepProps & {
 /** The dark working screen: a progress strip on top, and one big action under the thumb. */
 export function StepPage(props: StepPageProps) {
   const { draft, obstacle, keepError, number, aboveAction, children, ...page } = props;
-  const { offersKeep = draft.entries.some((entry) => entry.reading) } = props;
+  const { offersKeep = draft.entries.some(isAimed) } = props;
   const action = props.action ?? <Button label="Next" onPress={props.onNext} variant="primary" />;
   // The footer names the faulty field too, since that may be scrolled out of view.
   const prompt = keepError ?? (obstacle && FAULT_PROMPTS[obstacle.field]);

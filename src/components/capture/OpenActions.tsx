@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button, InputField, Txt } from '@/components/ui';
 import { describeDiscard, describeDraft } from '@/domain/draft/describeDraft';
 import type { Draft } from '@/domain/draft/draft.types';
-import { distanceOf } from '@/domain/draft/entry';
+import { distanceOf, isAimed } from '@/domain/draft/entry';
 import { canAddBearing } from '@/domain/draft/nextDraft';
 import { dispatch } from '@/jobs/dispatch';
 import { discardDraft } from '@/jobs/endDraft';
@@ -18,7 +18,7 @@ export function OpenActions({ draft, onOpen }: OpenActionsProps) {
   const [isAsking, setAsking] = useState(false);
   const { id, form, entries } = draft;
   const name = (subject: string) => dispatch(id, { type: 'fillForm', change: { subject } });
-  const lead = entries.find((entry) => entry.reading);
+  const lead = entries.find(isAimed);
   const lacksDistance = lead && !entries.some(distanceOf);
   const isWaitingForDistance = lacksDistance && entries.length === 1 && draft.step === 'bearing';
 

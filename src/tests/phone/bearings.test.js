@@ -58,6 +58,15 @@ describe('open bearings', () => {
     expect(count('drafts')).toBe(3);
   });
 
+  test('one whose mistyped azimuth was cleared is not taken for a bearing', async () => {
+    const user = await launchApp();
+    await user.toBearingStep(undefined, 'x');
+    await user.fill({ Azimuth: '' });
+    user.misses('Keep for later');
+    await user.tap('Cancel', 'Keep for later', /No azimuth yet$/);
+    expect([user.count('Resume'), user.count('Add a distance')]).toEqual([1, 0]);
+  });
+
   test('two quick taps on the dial or on Keep for later make one', async () => {
     const user = await launchApp();
     await aimAtOwl(user, BERN);
