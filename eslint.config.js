@@ -25,11 +25,11 @@ module.exports = defineConfig([
   expo,
   {
     settings: {
-      // The compiler checks what libraries export, in a fraction of the time.
-      'import/ignore': ['node_modules'],
       'import/resolver': { typescript: { extensions: ['.ts', '.tsx', '.js', '.d.ts'] } },
     },
   },
+  // In the source the compiler checks what libraries export, in a fraction of the time.
+  { files: ['**/*.{ts,tsx}'], settings: { 'import/ignore': ['node_modules'] } },
   {
     files: ['app/**', 'src/**/*.{ts,tsx}'],
     rules: {
